@@ -25,6 +25,12 @@ export const scaleAmount = (amount, numerator, denominator = 1) => {
   return result.isZero() ? 0 : assertAmount(result.toNumber());
 };
 
+/**
+ * Divides a non-negative amount by a positive integer, rounding half up. The result is exact for
+ * amounts below 2^52, so the per-month calculations avoid the cost of scaleAmount.
+ */
+export const divideAmount = (amount, divisor) => Math.round(assertAmount(amount) / divisor);
+
 /** Converts øre to a whole number of kroner; 50 øre rounds away from zero. */
 export const convertOreToWholeKroner = (amount) => scaleAmount(amount, 1, ORE_PER_KRONE);
 

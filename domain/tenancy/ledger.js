@@ -1,0 +1,57 @@
+import { createDay, getMonth, getMonthNumber, getYear } from '../days.js';
+import { listMonthlyRents } from '../income/monthlyRent.js';
+import { sumAmounts } from '../money.js';
+import { listYears } from '../report/period.js';
+import { getTenancyTerms, isSigned } from './terms.js';
+
+const DEFAULT_DUE_DAY = 1;
+
+const getDueDate = (contract, month) => {
+  const dueDay = contract.dueDay ?? DEFAULT_DUE_DAY;
+  const dueDate = createDay(getYear(month), getMonthNumber(month), dueDay);
+  return dueDate < contract.startDate ? contract.startDate : dueDate;
+};
+
+const listRentsThroughMonth = (terms, lastMonth) =>
+  listYears(getYear(terms.startDate), getYear(lastMonth))
+    .flatMap((year) => listMonthlyRents(terms, year))
+    .filter(({ date }) => getMonth(date) <= lastMonth);
+
+/**
+ * Returns a tenancy's months, oldest first, through the month of `today`. Payments of every kind
+ * settle the oldest month first, and a month owes nothing before its due date.
+ */
+export const computeLedger = (contract, { tenancyChanges, payments }, today) => {
+  if (!isSigned(contract)) {
+    return { months: [], due: 0, paid: 0, owed: 0, credit: 0, hasPayments: false };
+  }
+
+  const contractPayments = payments.filter((payment) => payment.contractId === contract.id);
+  const paid = sumAmounts(contractPayments.filter((payment) => payment.date <= today));
+  const rents = listRentsThroughMonth(getTenancyTerms(contract, tenancyChanges), getMonth(today));
+
+  let unallocated = paid;
+  const months = rents.map(({ date, amount }) => {
+    const month = getMonth(date);
+    const dueDate = getDueDate(contract, month);
+    const isDue = dueDate <= today;
+    const allocated = Math.min(amount, unallocated);
+    unallocated -= allocated;
+    const owed = isDue ? amount - allocated : 0;
+    return { month, dueDate, isDue, due: amount, paid: allocated, owed };
+  });
+
+  const due = sumAmounts(months, (month) => (month.isDue ? month.due : 0));
+  return {
+    months,
+    due,
+    paid,
+    owed: Math.max(0, due - paid),
+    credit: Math.max(0, paid - due),
+    hasPayments: contractPayments.length > 0,
+  };
+};
+
+/** Returns the arrears of all signed contracts. One tenant's credit offsets no other's arrears. */
+export const computeTotalOwed = (books, today) =>
+  sumAmounts(books.contracts, (contract) => computeLedger(contract, books, today).owed);
