@@ -20,6 +20,7 @@ import {
   requireEndAfterStart,
 } from './fields.js';
 
+export const DEFAULT_DUE_DAY = 1;
 export const DEPOSIT_TYPES = ['account', 'cash'];
 export const UPKEEP_OPTIONS = ['statutory', 'landlord'];
 export const INCLUDED_ITEMS = [
