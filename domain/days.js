@@ -2,8 +2,6 @@
 // This is the only module that converts between days and Date objects.
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isExists } from 'date-fns/isExists';
 
 export const MONTHS_PER_YEAR = 12;
@@ -11,6 +9,7 @@ export const MIN_YEAR = 1970;
 export const MAX_YEAR = 2099;
 
 const TIME_ZONE = 'Europe/Oslo';
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 const osloDateFormat = new Intl.DateTimeFormat('en-US', {
@@ -69,14 +68,23 @@ export const addDays = (day, dayCount) =>
 export const addMonths = (day, monthCount) =>
   convertDateToDay(addMonthsToDate(convertDayToDate(day), monthCount));
 
+// Every UTC day has 24 hours, so counting in UTC needs no time zone lookup, which is slow.
+const countDaysSinceEpoch = (year, monthNumber, dayOfMonth) =>
+  Date.UTC(year, monthNumber - 1, dayOfMonth) / MILLISECONDS_PER_DAY;
+
+const getEpochDay = (day) =>
+  countDaysSinceEpoch(getYear(day), getMonthNumber(day), getDayOfMonth(day));
+
 /** Returns endDay − startDay, which is 0 for the same day. */
-export const countDaysBetween = (startDay, endDay) =>
-  differenceInCalendarDays(convertDayToDate(endDay), convertDayToDate(startDay));
+export const countDaysBetween = (startDay, endDay) => getEpochDay(endDay) - getEpochDay(startDay);
 
 export const getFirstDayOfMonth = (dayOrMonth) => `${getMonth(dayOrMonth)}-01`;
 
-export const countDaysInMonth = (dayOrMonth) =>
-  getDaysInMonth(convertDayToDate(getFirstDayOfMonth(dayOrMonth)));
+export const countDaysInMonth = (dayOrMonth) => {
+  const year = getYear(dayOrMonth);
+  const monthNumber = getMonthNumber(dayOrMonth);
+  return countDaysSinceEpoch(year, monthNumber + 1, 1) - countDaysSinceEpoch(year, monthNumber, 1);
+};
 
 export const getLastDayOfMonth = (dayOrMonth) =>
   `${getMonth(dayOrMonth)}-${countDaysInMonth(dayOrMonth)}`;

@@ -1,0 +1,41 @@
+import { computeDepreciationBasis } from '../depreciation/houseDepreciation.js';
+import { convertOreToWholeKroner, scaleAmount, sumAmounts } from '../money.js';
+
+const MAX_RATE_DECIMALS = 10;
+
+/**
+ * Skatteetaten derives the charge from the basis and a rate, so straight line is reported as the
+ * percentage with the fewest decimals that reproduces `charge`.
+ */
+const findEquivalentPercent = (charge, basis) => {
+  if (charge >= basis) return 100;
+  let percent;
+  for (let decimals = 0; decimals <= MAX_RATE_DECIMALS; decimals += 1) {
+    percent = Number(((charge / basis) * 100).toFixed(decimals));
+    if (scaleAmount(basis, percent, 100) === charge) break;
+  }
+  return percent;
+};
+
+/** Returns a house's `avskrivningAvAnleggsmiddel` in whole kroner, or null without a charge. */
+export const buildDepreciationElement = (books, { house, lines }, year) => {
+  const chargeLines = lines.filter(
+    ({ kind, method }) => kind === 'depreciation' && method !== 'immediate',
+  );
+  const charge = convertOreToWholeKroner(sumAmounts(chargeLines));
+  if (charge === 0) return null;
+
+  const basis = computeDepreciationBasis(books, house, year);
+  const purchases = convertOreToWholeKroner(basis.purchases);
+  const openingValue = convertOreToWholeKroner(basis.openingValue);
+  return {
+    id: `${house.id}-depreciation`,
+    saldogruppe: 'd',
+    anskaffelseskost: purchases,
+    inngaaendeVerdi: openingValue,
+    // The three terms are rounded separately, so a final charge can exceed the others by a krone.
+    utgaaendeVerdi: Math.max(0, openingValue + purchases - charge),
+    avskrivningssats: basis.percent ?? findEquivalentPercent(charge, openingValue + purchases),
+    avskrivning: charge,
+  };
+};

@@ -1,0 +1,22 @@
+import { createDay, getYear } from '../days.js';
+import { sortBy } from '../report/sortBy.js';
+import { isReported, listHouseYears } from './houseYears.js';
+
+const FILED_STATUSES = ['accepted', 'filed_by_hand'];
+
+/** Returns the latest submission for `year` that was accepted or filed by hand, or null. */
+export const findFiledSubmission = (submissions, year) => {
+  const filedSubmissions = submissions.filter(
+    (submission) => submission.year === year && FILED_STATUSES.includes(submission.status),
+  );
+  return sortBy(filedSubmissions, 'sentAt', 'id').pop() ?? null;
+};
+
+/** Returns `{ year, dueDate, isOverdue }` while last year has figures to file, otherwise null. */
+export const getFilingReminder = (books, today) => {
+  const year = getYear(today) - 1;
+  if (findFiledSubmission(books.submissions, year)) return null;
+  if (!listHouseYears(books, year).some(isReported)) return null;
+  const dueDate = createDay(year + 1, 4, 30);
+  return { year, dueDate, isOverdue: today > dueDate };
+};
