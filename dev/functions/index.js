@@ -1,0 +1,14 @@
+import { createFunctions } from '../../functions/createFunctions.js';
+import { FUNCTIONS_URL } from '../environment.js';
+import { auth, db } from '../firebaseAdmin.js';
+import { mailboxMail } from '../standIns/mailbox/adapter.js';
+
+export const devAdapters = {
+  db,
+  auth,
+  clock: { now: () => new Date() },
+  mail: mailboxMail,
+  getPublicUrl: () => FUNCTIONS_URL,
+};
+
+export default createFunctions(devAdapters);

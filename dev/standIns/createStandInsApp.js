@@ -1,0 +1,13 @@
+import express from 'express';
+
+import { createMailboxRouter } from './mailbox/router.js';
+
+// A mail can carry a 10 MB PDF as base64.
+const MAX_BODY_SIZE = '50mb';
+
+/** Each stand-in is one router. Their state lives here, since functions run in many processes. */
+export const createStandInsApp = () =>
+  express()
+    .use(express.json({ limit: MAX_BODY_SIZE }), express.urlencoded({ extended: false }))
+    .use('/mailbox', createMailboxRouter())
+    .get('/', (request, response) => response.redirect('/mailbox'));

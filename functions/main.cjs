@@ -1,0 +1,2 @@
+// Firebase names each function after its export, and only CommonJS can compute export names.
+module.exports = require('./index.js').default;
