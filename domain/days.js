@@ -10,6 +10,7 @@ export const MAX_YEAR = 2099;
 
 const TIME_ZONE = 'Europe/Oslo';
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 const osloDateFormat = new Intl.DateTimeFormat('en-US', {
@@ -19,19 +20,24 @@ const osloDateFormat = new Intl.DateTimeFormat('en-US', {
   day: '2-digit',
 });
 
-const padTwoDigits = (number) => String(number).padStart(2, '0');
+const padTwoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
+
+// Faster than Number(text.slice(...)), and a report calls it for every line.
+const parseTwoDigits = (text, index) =>
+  (text.charCodeAt(index) - ZERO_CHAR_CODE) * 10 + (text.charCodeAt(index + 1) - ZERO_CHAR_CODE);
 
 export const createMonth = (year, monthNumber) => `${year}-${padTwoDigits(monthNumber)}`;
 
 export const createDay = (year, monthNumber, dayOfMonth) =>
   `${createMonth(year, monthNumber)}-${padTwoDigits(dayOfMonth)}`;
 
-export const getYear = (dayOrMonth) => Number(dayOrMonth.slice(0, 4));
+export const getYear = (dayOrMonth) =>
+  parseTwoDigits(dayOrMonth, 0) * 100 + parseTwoDigits(dayOrMonth, 2);
 
 /** Returns 1 for January. */
-export const getMonthNumber = (dayOrMonth) => Number(dayOrMonth.slice(5, 7));
+export const getMonthNumber = (dayOrMonth) => parseTwoDigits(dayOrMonth, 5);
 
-export const getDayOfMonth = (day) => Number(day.slice(8, 10));
+export const getDayOfMonth = (day) => parseTwoDigits(day, 8);
 
 export const getMonth = (day) => day.slice(0, 7);
 
@@ -44,7 +50,10 @@ export const convertDateToDay = (date) =>
 
 /** Returns the day in Europe/Oslo at `instant`, a Date or an ISO 8601 string. */
 export const getOsloDay = (instant) => {
-  const [monthNumber, dayOfMonth, year] = osloDateFormat.format(new Date(instant)).split('/');
+  const [monthNumber, dayOfMonth, year] = osloDateFormat
+    .format(new Date(instant))
+    .split('/')
+    .map(Number);
   return createDay(year, monthNumber, dayOfMonth);
 };
 

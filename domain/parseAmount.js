@@ -17,7 +17,7 @@ const AMOUNT_PATTERNS = [
 // "3,000" is three kroner in Norwegian and three thousand in English.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
-const normalizeAmountText = (text) =>
+export const normalizeAmountText = (text) =>
   text
     .replace(/[\u2212\u2013]/g, '-')
     .replace(/\s+/g, ' ')

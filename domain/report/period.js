@@ -1,5 +1,5 @@
 // A period is { startDate, endDate }, both included. An endDate of null means that it has no end.
-import { countDaysInMonth, createDay, getDayOfMonth, getMonthNumber, getYear } from '../days.js';
+import { countDaysInMonth, createDay, getDayOfMonth, getMonthNumber } from '../days.js';
 
 export const getYearPeriod = (year) => ({ startDate: `${year}-01-01`, endDate: `${year}-12-31` });
 
@@ -8,8 +8,8 @@ export const isInPeriod = (day, { startDate, endDate }) =>
 
 /** Returns the records whose `date` is in `year`. */
 export const filterByYear = (records, year) => {
-  const { startDate, endDate } = getYearPeriod(year);
-  return records.filter(({ date }) => date >= startDate && date <= endDate);
+  const prefix = String(year);
+  return records.filter(({ date }) => date.startsWith(prefix));
 };
 
 /** Returns the days that both periods include, or null if there are none. */

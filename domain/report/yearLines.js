@@ -44,7 +44,7 @@ export const groupYearLinesByHouse = (books, { year, houseId, throughDay }) => {
   };
 
   listIncomeLines(books, year).forEach(addLine);
-  filterByYear(books.expenses, year).map(createExpenseLine).forEach(addLine);
+  filterByYear(books.expenses, year).forEach((expense) => addLine(createExpenseLine(expense)));
   listWriteOffLines(books, year).forEach(addLine);
   houses.forEach((house) => listDepreciationLines(books, house, year).forEach(addLine));
 
