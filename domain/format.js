@@ -8,6 +8,7 @@ export const LANGUAGES = ['nb', 'en'];
 
 const NO_BREAK_SPACE = '\u00a0';
 const MINUS_SIGN = '\u2212';
+const MAX_DECIMAL_PLACES = 10;
 
 const NUMBER_FORMATS = {
   nb: { decimalSeparator: ',', groupSeparator: NO_BREAK_SPACE, groupSize: 3 },
@@ -39,9 +40,12 @@ export const formatMoney = (amount, language) =>
 export const formatAmountForInput = (amount, language) =>
   formatKroner(amount, { ...NUMBER_FORMATS[language], groupSeparator: ' ' });
 
-/** "18.5" */
+/** "18.5". Rounding removes floating-point error: 0.28 * 100 is 28.000000000000004. */
 export const formatDecimal = (number, language) =>
-  String(number).replace('.', NUMBER_FORMATS[language].decimalSeparator);
+  new BigNumber(number)
+    .decimalPlaces(MAX_DECIMAL_PLACES)
+    .toFixed()
+    .replace('.', NUMBER_FORMATS[language].decimalSeparator);
 
 /** "18.5%" for percent = 18.5 */
 export const formatPercent = (percent, language) =>

@@ -2,11 +2,11 @@
 import { z } from 'zod/v3';
 
 import { removeSeparators } from '../../domain/identifiers.js';
+import { dueDayField } from '../../domain/schemas/contract.js';
 import { depreciationItemSchema } from '../../domain/schemas/depreciationItem.js';
 import { expenseTemplateSchema } from '../../domain/schemas/expense.js';
 import {
   amountField,
-  createIntegerField,
   dayField,
   makeOptional,
   nameField,
@@ -14,7 +14,11 @@ import {
 } from '../../domain/schemas/fields.js';
 import { houseSchema } from '../../domain/schemas/house.js';
 import { DEFAULT_TAX_RATE, profileSchema } from '../../domain/schemas/profile.js';
-import { otherIncomeSchema, paymentSchema } from '../../domain/schemas/tenancy.js';
+import {
+  otherIncomeSchema,
+  paymentSchema,
+  tenancyChangeSchema,
+} from '../../domain/schemas/tenancy.js';
 
 const CONTRACT_STATUSES = ['draft', 'sent', 'partially_signed', 'signed', 'cancelled', 'rejected'];
 
@@ -30,7 +34,7 @@ const contractSchema = z
     endDate: dayField.nullable().default(null),
     monthlyRent: amountField,
     status: z.enum(CONTRACT_STATUSES),
-    dueDay: makeOptional(createIntegerField(1, 28, 'dueDayInvalid')),
+    dueDay: dueDayField,
   })
   .superRefine(requireEndAfterStart);
 
@@ -49,18 +53,18 @@ const staySchema = z
     'expected exactly one of monthlyRent and totalPrice',
   );
 
-const changeSchema = z.object({ ...contractRecordIds, date: dayField });
-
 const SCHEMA_BY_COLLECTION = {
-  houses: houseSchema.extend({ id }),
+  houses: houseSchema
+    .pick({ name: true, taxSettings: true, decliningFromYear: true })
+    .extend({ id }),
   contracts: contractSchema,
   shortTermRentals: staySchema,
   expenses: expenseTemplateSchema.extend({ ...recordIds, date: dayField }),
   depreciationItems: depreciationItemSchema.extend(recordIds),
-  tenancyChanges: z.discriminatedUnion('kind', [
-    changeSchema.extend({ kind: z.literal('rent'), monthlyRent: amountField }),
-    changeSchema.extend({ kind: z.literal('end') }),
-  ]),
+  tenancyChanges: z.discriminatedUnion(
+    'kind',
+    tenancyChangeSchema.options.map((schema) => schema.extend(contractRecordIds)),
+  ),
   payments: paymentSchema.extend(contractRecordIds),
   otherIncomes: otherIncomeSchema.extend(recordIds),
 };

@@ -10,7 +10,7 @@ import {
 } from './fields.js';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
-export const FILE_MIME_TYPES = ['image/jpeg', 'application/pdf'];
+export const FILE_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
 
 export const COLLECTION_BY_OWNER_TYPE = {
   contract: 'contracts',

@@ -45,6 +45,8 @@ const DEFAULT_TERMS = {
   upkeep: 'statutory',
 };
 
+export const dueDayField = makeOptional(createIntegerField(1, 28, 'dueDayInvalid'));
+
 const termsSchema = z.object({
   language: makeOptional(createEnumField(LANGUAGES)),
   canEndEarly: makeOptional(z.boolean()),
@@ -90,7 +92,7 @@ export const contractSchema = z.preprocess(
       deposit: depositField,
       depositType: createEnumField(DEPOSIT_TYPES),
       depositAccount: makeOptional(accountNumberField),
-      dueDay: makeOptional(createIntegerField(1, 28, 'dueDayInvalid')),
+      dueDay: dueDayField,
       terms: makeOptional(termsSchema),
       status: createEnumField(['draft']),
       createdAt: instantField.optional(),

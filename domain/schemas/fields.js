@@ -67,11 +67,12 @@ export const depositField = defaultWhenBlank(
 
 export const yearField = createIntegerField(MIN_YEAR, MAX_YEAR, 'yearOutOfRange');
 
+const isInYearRange = (day) => getYear(day) >= MIN_YEAR && getYear(day) <= MAX_YEAR;
+
 export const dayField = z
   .string(withErrorCode('dayInvalid'))
-  .min(1, 'required')
-  .refine(isValidDay, 'dayInvalid')
-  .refine((day) => getYear(day) >= MIN_YEAR && getYear(day) <= MAX_YEAR, 'yearOutOfRange');
+  .refine(isValidDay, (text) => ({ message: isBlank(text) ? 'required' : 'dayInvalid' }))
+  .pipe(z.string().refine(isInYearRange, 'yearOutOfRange'));
 
 export const instantField = z.string().datetime();
 
@@ -92,7 +93,7 @@ export const importFields = {
 };
 
 export const requireEndAfterStart = ({ startDate, endDate }, context) => {
-  if (startDate && endDate && endDate <= startDate) {
+  if (isValidDay(startDate) && isValidDay(endDate) && endDate <= startDate) {
     context.addIssue({ code: 'custom', path: ['endDate'], message: 'endNotAfterStart' });
   }
 };

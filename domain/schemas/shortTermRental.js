@@ -9,10 +9,12 @@ import {
   requireEndAfterStart,
 } from './fields.js';
 
+// The form shows one of the two fields, so the error is reported on both.
 const requireOnePrice = ({ monthlyRent, totalPrice }, context) => {
-  if ((monthlyRent === undefined) === (totalPrice === undefined)) {
-    context.addIssue({ code: 'custom', path: ['monthlyRent'], message: 'required' });
-  }
+  if ((monthlyRent === undefined) !== (totalPrice === undefined)) return;
+  ['monthlyRent', 'totalPrice'].forEach((field) =>
+    context.addIssue({ code: 'custom', path: [field], message: 'required' }),
+  );
 };
 
 export const shortTermRentalSchema = createObjectSchema(

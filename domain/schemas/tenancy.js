@@ -6,6 +6,7 @@ import {
   dayField,
   idField,
   importFields,
+  instantField,
   nameField,
 } from './fields.js';
 
@@ -13,9 +14,12 @@ export const PAYMENT_KINDS = ['payment', 'from_deposit', 'write_off'];
 
 const tenancyRecordSchema = z.object({ houseId: idField, contractId: idField, date: dayField });
 
+// `createdAt` decides which of two end changes, or two rent changes for one day, applies.
+const changeSchema = tenancyRecordSchema.extend({ createdAt: instantField.optional() });
+
 export const tenancyChangeSchema = z.discriminatedUnion('kind', [
-  tenancyRecordSchema.extend({ kind: z.literal('rent'), monthlyRent: amountField }),
-  tenancyRecordSchema.extend({ kind: z.literal('end') }),
+  changeSchema.extend({ kind: z.literal('rent'), monthlyRent: amountField }),
+  changeSchema.extend({ kind: z.literal('end') }),
 ]);
 
 export const paymentSchema = tenancyRecordSchema.extend({

@@ -2,9 +2,8 @@ import { createDay, getMonth, getMonthNumber, getYear } from '../days.js';
 import { listMonthlyRents } from '../income/monthlyRent.js';
 import { sumAmounts } from '../money.js';
 import { listYears } from '../report/period.js';
+import { DEFAULT_DUE_DAY } from '../schemas/contract.js';
 import { getTenancyTerms, isSigned } from './terms.js';
-
-const DEFAULT_DUE_DAY = 1;
 
 const getDueDate = (contract, month) => {
   const dueDay = contract.dueDay ?? DEFAULT_DUE_DAY;

@@ -3,27 +3,28 @@ import { sortBy } from '../report/sortBy.js';
 
 export const isSigned = (contract) => contract.status === 'signed';
 
+/** Returns the changes in the order of `createdAt`, or in list order where they have none. */
 const listChanges = (contract, tenancyChanges, kind) => {
   if (!isSigned(contract)) return [];
   const changes = tenancyChanges.filter(
     (change) => change.contractId === contract.id && change.kind === kind,
   );
-  return sortBy(changes, 'date', 'id');
+  return sortBy(
+    changes.map((change) => ({ createdAt: '', ...change })),
+    'createdAt',
+  );
 };
 
-/**
- * Returns the last day of rent, or null for an open-ended tenancy. Saving an end change replaces
- * the previous one; if two devices each stored one, the earliest date applies.
- */
+/** Returns the last day of rent, or null for no end. The newest end change replaces the others. */
 export const getEffectiveEndDate = (contract, tenancyChanges) =>
-  listChanges(contract, tenancyChanges, 'end')[0]?.date ?? contract.endDate ?? null;
+  listChanges(contract, tenancyChanges, 'end').pop()?.date ?? contract.endDate ?? null;
 
-/** Returns `{ startDate, endDate, monthlyRent, rentChanges }`, the changes oldest first. */
+/** Returns `{ startDate, endDate, monthlyRent, rentChanges }`, the changes in date order. */
 export const getTenancyTerms = (contract, tenancyChanges) => ({
   startDate: contract.startDate,
   endDate: getEffectiveEndDate(contract, tenancyChanges),
   monthlyRent: contract.monthlyRent,
-  rentChanges: listChanges(contract, tenancyChanges, 'rent'),
+  rentChanges: sortBy(listChanges(contract, tenancyChanges, 'rent'), 'date'),
 });
 
 /** Returns the monthly rent that `terms` set for `day`. */

@@ -99,14 +99,14 @@ export const buildPayment = createContractRecordBuilder({
 });
 
 /** A receipt for `owner`, an expense unless `fields` has another `ownerType`. */
-export const buildAttachment = (owner, fields) => ({
-  id: createId(),
+export const buildAttachment = (owner, { id = createId(), ...fields } = {}) => ({
+  id,
   houseId: owner.houseId,
   ownerType: 'expense',
   ownerId: owner.id,
   kind: 'receipt',
   name: 'receipt.jpg',
-  fileKey: createFileKey(owner.houseId, createId()),
+  fileKey: createFileKey(owner.houseId, id),
   mime: 'image/jpeg',
   sizeBytes: 1000,
   createdAt: '2026-03-01T12:00:00.000Z',
