@@ -80,17 +80,21 @@ const convertSignatureLines = ({ dateLabel, signers }) => {
 };
 
 const BLOCK_CONVERTERS = {
-  heading: ({ text }) => ({ text, style: 'heading', headlineLevel: 1 }),
+  heading: ({ text }) => ({ text, style: 'heading' }),
   paragraph: ({ text }) => ({ text, style: 'paragraph' }),
   labelValueTable: convertLabelValueTable,
   table: convertTable,
   photoGrid: ({ photos }) => splitPhotosIntoRows(photos).map(convertPhotoRow),
   signatureLines: convertSignatureLines,
   group: ({ blocks }) => ({ stack: blocks.map(convertBlock), unbreakable: true }),
-  pageBreak: () => ({ text: '', pageBreak: 'after' }),
+  pageBreak: () => ({ stack: [], pageBreak: 'after' }),
 };
 
 const convertBlock = (block) => BLOCK_CONVERTERS[block.type](block);
+
+// pageBreakBefore must skip a grouped heading: a break inside a group leaves a blank page.
+const convertTopLevelBlock = (block) =>
+  block.type === 'heading' ? { ...convertBlock(block), headlineLevel: 1 } : convertBlock(block);
 
 /** Returns the argument of pdfmake's createPdf. The caller registers the Roboto font. */
 export const createPdfDefinition = ({ title, subtitle, language, blocks }) => ({
@@ -106,7 +110,7 @@ export const createPdfDefinition = ({ title, subtitle, language, blocks }) => ({
     lineHeightMode: 'css',
   },
   styles: STYLES,
-  content: [...createTitleNodes(title, subtitle), ...blocks.map(convertBlock)],
+  content: [...createTitleNodes(title, subtitle), ...blocks.map(convertTopLevelBlock)],
   footer: (pageNumber, pageCount) => ({
     text: formatPageNumber(pageNumber, pageCount, language),
     style: 'caption',

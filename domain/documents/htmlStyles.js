@@ -12,8 +12,9 @@ import {
 
 const THIN_BORDER = `${BORDER_WIDTHS.thin}pt solid`;
 
+export const PAGE_RULE = `@page { size: A4; margin: ${PAGE.margin}pt; }`;
+
 export const HTML_STYLES = `
-@page { size: A4; margin: ${PAGE.margin}pt; }
 * { box-sizing: border-box; margin: 0; }
 body {
   color: ${COLORS.text};
@@ -24,6 +25,7 @@ body {
 p, th, td { white-space: pre-line; }
 p, table, .photos { margin-bottom: ${SPACING.block}pt; }
 tr, .group { break-inside: avoid; }
+.no-wrap { white-space: nowrap; }
 .page-break { break-after: page; }
 
 header {

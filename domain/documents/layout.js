@@ -12,7 +12,7 @@ export const LINE_HEIGHT = 1.45;
 export const SPACING = { block: 6, beforeHeading: 12, cell: 4, column: 16, signature: 40 };
 export const BORDER_WIDTHS = { thin: 0.5, thick: 1.5 };
 export const LABEL_WIDTH_FRACTION = 0.28;
-export const PHOTO_HEIGHT = 176;
+export const PHOTO_HEIGHT = 192;
 export const PHOTOS_PER_ROW = 2;
 
 export const formatPageNumber = (pageNumber, pageCount, language) =>

@@ -1,7 +1,10 @@
 import escapeHtml from 'escape-html';
 
-import { HTML_STYLES } from './htmlStyles.js';
+import { HTML_STYLES, PAGE_RULE } from './htmlStyles.js';
 import { createJpegDataUrl, getColumnFractions, splitPhotosIntoRows } from './layout.js';
+
+// A browser would otherwise wrap a statute section such as "9-5" at its hyphen.
+const SECTION_NUMBER_PATTERN = /\b\d{1,2}-\d{1,2}\b/g;
 
 const renderEach = (items, renderItem) => items.map(renderItem).join('');
 
@@ -9,7 +12,8 @@ const renderGroup = (html) => `<div class="group">${html}</div>`;
 
 const renderCaption = (text) => `<div class="caption">${escapeHtml(text)}</div>`;
 
-const renderParagraph = (text) => `<p>${escapeHtml(text)}</p>`;
+const renderParagraph = (text) =>
+  `<p>${escapeHtml(text).replace(SECTION_NUMBER_PATTERN, '<span class="no-wrap">$&</span>')}</p>`;
 
 const renderLabelValueRow = ([label, value]) =>
   `<tr><th scope="row">${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`;
@@ -61,14 +65,20 @@ const BLOCK_RENDERERS = {
 
 const renderBlock = (block) => BLOCK_RENDERERS[block.type](block);
 
-/** Returns a self-contained page for expo-print. It has no page numbers: see addPageNumbers. */
-export const renderDocumentAsHtml = ({ title, subtitle, language, blocks }) => `<!DOCTYPE html>
+/**
+ * Returns a self-contained page for expo-print. It has no page numbers: see addPageNumbers. Pass
+ * `hasPageRule: false` when the print job itself sets the paper size and margins.
+ */
+export const renderDocumentAsHtml = (
+  { title, subtitle, language, blocks },
+  { hasPageRule = true } = {},
+) => `<!DOCTYPE html>
 <html lang="${escapeHtml(language)}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${escapeHtml(title)}</title>
-    <style>${HTML_STYLES}</style>
+    <style>${hasPageRule ? PAGE_RULE : ''}${HTML_STYLES}</style>
   </head>
   <body>
     <header><h1>${escapeHtml(title)}</h1>${subtitle ? renderParagraph(subtitle) : ''}</header>

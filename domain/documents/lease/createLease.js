@@ -1,6 +1,6 @@
 import { getContractTerms } from '../../schemas/contract.js';
 import { createGroup, createHeading, createPageBreak, createPhotoGrid } from '../blocks.js';
-import { listLeaseSections } from './sections.js';
+import { getHomeLabel, listLeaseSections } from './sections.js';
 import { LEASE_TEXTS_EN } from './textsEn.js';
 import { LEASE_TEXTS_NB } from './textsNb.js';
 
@@ -30,7 +30,7 @@ export const createLease = ({ contract, house, landlord, photos = [] }) => {
   const sections = listLeaseSections({ texts, contract, terms, house, landlord, photos });
   return {
     title: texts.title,
-    subtitle: house.address || house.name,
+    subtitle: getHomeLabel(house),
     language: terms.language,
     blocks: [
       ...sections.flatMap(createNumberedSection),

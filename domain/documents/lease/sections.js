@@ -1,4 +1,5 @@
-// Each section builder returns `{ heading, blocks }`.
+// Each section builder returns `{ heading, blocks }`. The first block stays on the heading's page,
+// so a long free text must not be first: it would leave the preceding page partly blank.
 import { formatAccountNumber, formatLongDay, formatMoney } from '../../format.js';
 import { DEFAULT_DUE_DAY, INCLUDED_ITEMS } from '../../schemas/contract.js';
 import {
@@ -18,6 +19,10 @@ const createSection = ({ heading, rows, paragraphs = [] }) => ({
 });
 
 const joinLines = (lines) => lines.filter(Boolean).join('\n');
+
+const splitLines = (text) => text.split('\n').map((line) => line.replace(/\s+/g, ' ').trim());
+
+export const getHomeLabel = (house) => house.address || house.name;
 
 // Hermes has no Intl.ListFormat.
 const formatList = (items, conjunction) =>
@@ -40,9 +45,12 @@ const createHomeSection = ({ texts: { home }, house, terms, photos }) =>
     rows: [
       house.address ? [home.address, house.address] : [home.name, house.name],
       [home.unitType, home.unitTypes[house.unitType]],
-      [home.description, terms.homeDescription],
     ],
-    paragraphs: [home.handover, photos.length > 0 && home.photos],
+    paragraphs: [
+      terms.homeDescription && home.formatDescription(terms.homeDescription),
+      home.handover,
+      photos.length > 0 && home.photos,
+    ],
   });
 
 const createTermSection = ({ texts: { term }, contract: { startDate, endDate }, terms }) => {
@@ -135,14 +143,16 @@ const createBreachSection = ({ texts: { breach }, contract: { endDate } }) =>
     paragraphs: [breach.termination, endDate ? breach.evictionFixed : breach.evictionOpenEnded],
   });
 
-const createOwnTermsSection = ({ texts, terms: { ownTerms = '' } }) =>
+const createOwnTermsSection = ({ texts, terms: { ownTerms } }) =>
   createSection({
     heading: texts.ownTerms.heading,
-    paragraphs: ownTerms.split('\n').map((line) => line.replace(/\s+/g, ' ').trim()),
+    paragraphs: ownTerms ? [texts.ownTerms.introduction, ...splitLines(ownTerms)] : [],
   });
 
-const createSignaturesSection = ({ texts, contract, landlord }) => {
-  const { heading, agreement, dateLabel } = texts.signatures;
+// The agreement names the home because this section can be alone on its page.
+const createSignaturesSection = ({ texts, contract, house, landlord }) => {
+  const { heading, formatAgreement, dateLabel } = texts.signatures;
+  const agreement = formatAgreement(getHomeLabel(house));
   const signers = [
     { role: texts.landlord, name: landlord.name },
     { role: texts.tenant, name: contract.tenantName },

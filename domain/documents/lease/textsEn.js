@@ -10,7 +10,7 @@ export const LEASE_TEXTS_EN = {
     address: 'Address',
     unitType: 'Type of home',
     unitTypes: { apartment: 'Apartment', house: 'House', room: 'Room', cabin: 'Cabin' },
-    description: 'Description',
+    formatDescription: (description) => `Description of the home:\n${description}`,
     handover:
       'The home is let as a residence. It must be tidy, clean and in ordinary good condition when the tenant takes it over.',
     photos: 'The photos in the appendix show the condition of the home and are part of this lease.',
@@ -79,11 +79,11 @@ export const LEASE_TEXTS_EN = {
     account: 'Deposit account',
     none: 'No deposit has been agreed.',
     purpose:
-      'The deposit is security for unpaid rent, damage to the home, eviction costs and other claims under this lease. By law it cannot exceed six months’ rent.',
+      'The deposit is security for unpaid rent, damage to the home, eviction costs and other claims under this lease. It is paid before the tenant takes over the home, and by law it cannot exceed six months’ rent.',
     types: {
       account:
-        'It is paid into a separate account in the tenant’s name, opened at the landlord’s expense. Neither party can use the money alone while the tenancy lasts, but the tenant may withdraw the interest. After the tenant moves out, it is released as set out in Tenancy Act §\u00a03-5.',
-      cash: 'It is paid directly to the landlord. Tenancy Act §\u00a03-5 requires a deposit to be held in a separate account in the tenant’s name, opened at the landlord’s expense. This lease does not limit the tenant’s rights under §§\u00a03-5 and 3-7.',
+        'The amount is held in a separate account in the tenant’s name, opened at the landlord’s expense. Neither party can use the money alone while the tenancy lasts, but the tenant may withdraw the interest. After the tenant moves out, it is released as set out in Tenancy Act §\u00a03-5.',
+      cash: 'The amount is paid directly to the landlord. Tenancy Act §\u00a03-5 requires a deposit to be held in a separate account in the tenant’s name, opened at the landlord’s expense. This lease does not limit the tenant’s rights under §§\u00a03-5 and 3-7.',
     },
   },
   upkeep: {
@@ -117,7 +117,10 @@ export const LEASE_TEXTS_EN = {
       'Before moving out, the tenant must allow a reasonable number of viewings. The home is returned with all keys, tidy, clean and in the same condition as when it was taken over, apart from normal wear and defects that the landlord must repair (Tenancy Act §§\u00a010-1 and 10-2).',
     ],
   },
-  ownTerms: { heading: 'Additional terms' },
+  ownTerms: {
+    heading: 'Additional terms',
+    introduction: 'The parties have also agreed the following:',
+  },
   law: {
     heading: 'Law and disputes',
     paragraphs: [
@@ -126,8 +129,8 @@ export const LEASE_TEXTS_EN = {
   },
   signatures: {
     heading: 'Signatures',
-    agreement:
-      'The parties have read and accept this lease, and each receives a copy. It is signed below or with electronic ID. Electronic signatures are recorded on a separate page at the end.',
+    formatAgreement: (home) =>
+      `The parties have read and accept this lease of ${home}. Each receives a copy. The lease is signed below or with electronic ID. Electronic signatures are recorded on a separate page at the end.`,
     dateLabel: 'Place and date',
   },
   appendix: {

@@ -10,15 +10,15 @@ export const LEASE_TEXTS_NB = {
     address: 'Adresse',
     unitType: 'Boligtype',
     unitTypes: { apartment: 'Leilighet', house: 'Hus', room: 'Rom', cabin: 'Hytte' },
-    description: 'Beskrivelse',
+    formatDescription: (description) => `Beskrivelse av boligen:\n${description}`,
     handover:
       'Boligen leies ut til boligformål. Den skal være ryddet, rengjort og i vanlig god stand når leieren overtar den.',
     photos: 'Bildene i vedlegget viser boligens stand og er en del av kontrakten.',
   },
   term: {
     heading: 'Leietid',
-    startDate: 'Fra og med',
-    endDate: 'Til og med',
+    startDate: 'Første leiedag',
+    endDate: 'Siste leiedag',
     noEndDate: 'Ingen sluttdato',
     openEnded: 'Leieforholdet er tidsubestemt og løper til en av partene sier det opp.',
     fixed:
@@ -30,13 +30,13 @@ export const LEASE_TEXTS_NB = {
   },
   notice: {
     heading: 'Oppsigelse',
-    canEndEarly: 'Kontrakten kan sies opp av begge parter i leietiden.',
+    canEndEarly: 'Hver av partene kan si opp kontrakten i leietiden.',
     cannotEndEarly:
       'Kontrakten kan ikke sies opp i den avtalte leietiden (husleieloven §\u00a09-2).',
     formatPeriod: (monthCount) =>
       `Oppsigelsesfristen er ${monthCount === 1 ? 'én måned' : `${monthCount} måneder`}, regnet fra utløpet av den kalendermåneden oppsigelsen blir mottatt.`,
     landlordNotice:
-      'Utleierens oppsigelse skal være skriftlig. Med de unntakene loven gjør, skal den ha en saklig begrunnelse og opplyse om at leieren kan protestere skriftlig innen én måned, og om følgene av å la være (husleieloven §§\u00a09-5, 9-7 og 9-8).',
+      'Utleierens oppsigelse skal være skriftlig. Med mindre loven gjør unntak, skal den være saklig begrunnet og opplyse om at leieren kan protestere skriftlig innen én måned, og om følgene av ikke å protestere (husleieloven §§\u00a09-5, 9-7 og 9-8).',
   },
   rent: {
     heading: 'Leie',
@@ -45,7 +45,7 @@ export const LEASE_TEXTS_NB = {
     formatDueDay: (dueDay) => `Den ${dueDay}. i hver måned`,
     account: 'Betales til konto',
     payment:
-      'Leien betales for én kalendermåned om gangen og forfaller i den måneden den gjelder, tidligst den dagen leieforholdet begynner. For en del av en måned beregnes leien etter antall dager. Ved for sen betaling kan utleieren kreve forsinkelsesrente.',
+      'Leien betales for én kalendermåned om gangen og forfaller i måneden den gjelder for, men tidligst den dagen leieforholdet begynner. For en del av en måned beregnes leien etter antall dager. Ved for sen betaling kan utleieren kreve forsinkelsesrente.',
     noAccount: 'Utleieren oppgir kontonummeret skriftlig før første forfall.',
   },
   included: {
@@ -68,8 +68,8 @@ export const LEASE_TEXTS_NB = {
   indexRises: {
     heading: 'Regulering av leien',
     allowed:
-      'Hver av partene kan kreve leien endret, men ikke med mer enn konsumprisindeksen har endret seg siden leien sist ble fastsatt. Endringen krever minst én måneds skriftlig varsel og kan tidligst gjelde fra ett år etter at forrige leie begynte å gjelde (husleieloven §\u00a04-2).',
-    waived: 'Utleieren gir avkall på å øke leien etter konsumprisindeksen.',
+      'Hver av partene kan kreve leien endret, men ikke med mer enn konsumprisindeksen har endret seg siden leien sist ble fastsatt. Endringen krever minst én måneds skriftlig varsel og kan tidligst gjelde fra ett år etter at forrige leiefastsetting trådte i kraft (husleieloven §\u00a04-2).',
+    waived: 'Utleieren gir avkall på retten til å øke leien etter konsumprisindeksen.',
     marketRent:
       'Når leieforholdet har vart i minst to og et halvt år, kan hver av partene kreve leien tilpasset gjengs leie på vilkårene i husleieloven §\u00a04-3.',
   },
@@ -79,7 +79,7 @@ export const LEASE_TEXTS_NB = {
     account: 'Depositumskonto',
     none: 'Det er ikke avtalt depositum.',
     purpose:
-      'Depositumet er sikkerhet for skyldig leie, skader på boligen, utgifter ved fraviking og andre krav etter kontrakten. Det kan etter loven ikke være større enn seks måneders leie.',
+      'Depositumet er sikkerhet for skyldig leie, skader på boligen, utgifter ved fravikelse og andre krav etter kontrakten. Det betales før leieren overtar boligen, og kan etter loven ikke være større enn seks måneders leie.',
     types: {
       account:
         'Beløpet settes på en egen konto i leierens navn, og utleieren betaler for å opprette den. Ingen av partene kan disponere beløpet alene så lenge leieforholdet varer, men leieren kan kreve rentene utbetalt. Etter utflytting frigis beløpet etter reglene i husleieloven §\u00a03-5.',
@@ -93,7 +93,7 @@ export const LEASE_TEXTS_NB = {
         'Leieren vedlikeholder dørlåser, kraner, toaletter, stikkontakter, brytere, varmtvannsbereder og løst inventar og utstyr i boligen. Utleieren står for alt annet vedlikehold, utbedrer tilfeldige skader og skifter ut egne gjenstander når det trengs (husleieloven §\u00a05-3).',
       landlord: 'Utleieren står for alt vedlikehold av boligen og av utstyret som følger med den.',
     },
-    care: 'Leieren skal behandle boligen aktsomt, kontrollere røykvarslere og slokkeutstyr og skifte batterier. Skader som ikke kan vente, meldes til utleieren straks, og andre skader innen rimelig tid.',
+    care: 'Leieren skal behandle boligen aktsomt, kontrollere røykvarslere og slokkeutstyr og skifte batterier. Skader som det haster å utbedre, skal meldes til utleieren straks. Andre skader skal meldes innen rimelig tid.',
   },
   use: {
     heading: 'Bruk av boligen',
@@ -117,7 +117,7 @@ export const LEASE_TEXTS_NB = {
       'I tiden før utflytting skal leieren i rimelig utstrekning gi adgang til visning. Boligen leveres tilbake med alle nøkler, ryddet, rengjort og i samme stand som ved overtakelsen, bortsett fra vanlig slitasje og mangler som utleieren selv skal utbedre (husleieloven §§\u00a010-1 og 10-2).',
     ],
   },
-  ownTerms: { heading: 'Særlige vilkår' },
+  ownTerms: { heading: 'Særlige vilkår', introduction: 'Partene har i tillegg avtalt følgende:' },
   law: {
     heading: 'Lov og tvister',
     paragraphs: [
@@ -126,8 +126,8 @@ export const LEASE_TEXTS_NB = {
   },
   signatures: {
     heading: 'Signaturer',
-    agreement:
-      'Partene har lest og godtar kontrakten, og får hvert sitt eksemplar. Den signeres nedenfor eller med elektronisk ID. Ved elektronisk signering står signaturene på en egen side bakerst.',
+    formatAgreement: (home) =>
+      `Partene har lest og godtar denne leiekontrakten for ${home}. De får hvert sitt eksemplar. Kontrakten signeres nedenfor eller med elektronisk ID. Ved elektronisk signering står signaturene på en egen side bakerst.`,
     dateLabel: 'Sted og dato',
   },
   appendix: {
