@@ -59,6 +59,10 @@ service cloud.firestore {
       return !(key in data) || isText(data[key], maxLength);
     }
 
+    function hasOptionalCreatedAt(data) {
+      return !('createdAt' in data) || isInstant(data.createdAt);
+    }
+
     function hasEndAfterStart(data) {
       return isDay(data.endDate) && data.endDate > data.startDate;
     }
@@ -259,7 +263,7 @@ service cloud.firestore {
           && hasValidDeposit(data)
           && isIntegerBetween(data.get('dueDay', 1), 1, 28)
           && (!('terms' in data) || areTerms(data.terms))
-          && (!('createdAt' in data) || isInstant(data.createdAt));
+          && hasOptionalCreatedAt(data);
       }
 
       allow read: if isOwner(resource);
@@ -361,9 +365,10 @@ service cloud.firestore {
 
     match /tenancyChanges/{id} {
       function isValidTenancyChange(data) {
-        return changesOnly(['houseId', 'contractId', 'date', 'kind', 'monthlyRent'])
+        return changesOnly(['houseId', 'contractId', 'date', 'kind', 'monthlyRent', 'createdAt'])
           && hasValidContractId(data)
           && isDay(data.date)
+          && hasOptionalCreatedAt(data)
           && ('monthlyRent' in data
             ? data.kind == 'rent' && isAmount(data.monthlyRent)
             : data.kind == 'end');
