@@ -6,8 +6,10 @@ import { isDateCell } from './parseDateCell.js';
 
 const TOTAL_LABEL =
   /^(?:(?:del|total|slutt)?sum|(?:sub|grand )?totals?|totalt|totalbeløp|i alt|til sam(?:men|an)|saldo|balance)(?![a-zæøå])/i;
-const BALANCE_LABEL =
-  /^(?:(?:inn|ut)gå[ea]nde (?:saldo|balanse)|(?:opening|closing) balance|(?:sum|totalt|saldo):?$)/i;
+const BALANCE_LABEL = /^(?:(?:inn|ut)gå[ea]nde (?:saldo|balanse)|(?:opening|closing) balance)/i;
+// In a dated row the whole text must be the label, because a supplier can be "Total Renhold".
+const DATED_TOTAL_LABEL =
+  /^(?:(?:del|total)?sum|(?:sub)?totalt?|saldo)(?: (?:for|hittil|utgifter|kostnad[ea]r|inntekter|expenses|\d{4}))*:?$/i;
 const RESERVED_STATUS = /^(?:reservert|reserved|pending|vent[ea]r|vent[ea]nde)\.?$/i;
 const RESERVED_TEXT = /reservert transaksjon|(?:reserved|pending) transaction|\(reservert\)/i;
 const CANCELLED_STATUS =
@@ -29,6 +31,7 @@ const hasAmount = (row, columns) =>
 const findStatusSkipCode = (row, columns) => {
   const status = getCellText(row, columns.status);
   const text = getCellText(row, columns.text ?? columns.supplier);
+  const label = text || getCellText(row, columns.supplier) || getCellText(row, columns.category);
   const isReserved =
     RESERVED_STATUS.test(status) ||
     RESERVED_STATUS.test(getCell(row, columns.date)) ||
@@ -36,7 +39,7 @@ const findStatusSkipCode = (row, columns) => {
     RESERVED_TEXT.test(text);
   if (isReserved) return 'reserved';
   if (CANCELLED_STATUS.test(status)) return 'cancelled';
-  return BALANCE_LABEL.test(text) ? 'total' : undefined;
+  return BALANCE_LABEL.test(label) || DATED_TOTAL_LABEL.test(label) ? 'total' : undefined;
 };
 
 const findPayoutSkipCode = (row, columns) =>

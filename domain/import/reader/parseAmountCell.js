@@ -31,6 +31,8 @@ const convertToOre = (kroner, decimals, isNegative) => {
 };
 
 const parseNumber = (number) => {
+  // toFixed uses exponent notation from 1e21.
+  if (Math.abs(number) > MAX_AMOUNT) return { errorCode: 'amountTooLarge' };
   const [kroner, decimals = ''] = Math.abs(number).toFixed(NUMBER_DECIMAL_PLACES).split('.');
   return convertToOre(kroner, decimals, number < 0);
 };

@@ -81,7 +81,7 @@ export const parseDateCell = (cell, columnOrder) => {
   if (!match) return { errorCode: NUMBER.test(text) ? 'dateIsNumber' : 'dateInvalid' };
 
   const { year, month, day } = GROUP_NUMBERS[order];
-  const value = createDay(parseYear(match[year]), parseMonth(match[month]), match[day]);
+  const value = createDay(parseYear(match[year]), parseMonth(match[month]), Number(match[day]));
   if (!isValidDay(value)) return { errorCode: 'dateInvalid' };
   const isInRange = getYear(value) >= MIN_YEAR && getYear(value) <= MAX_YEAR;
   return isInRange ? { value } : { errorCode: 'yearOutOfRange' };

@@ -32,7 +32,6 @@ const collectOutcomes = (table, getOutcome) => {
 /** Reads the non-empty rows of one sheet. Returns `{ questions }` or the table's contents. */
 export const readTable = (sheetRows, answers) => {
   const table = findTable(sheetRows, answers.columns);
-  assertDataRowCount(table.rows.length);
 
   // A manual mapping may omit the text: some sheets have only dates and amounts.
   const missingRoles = listMissingRoles(table.columns).filter(
@@ -42,6 +41,7 @@ export const readTable = (sheetRows, answers) => {
 
   const outcomes = classifyRows(table);
   const dataTable = { ...table, rows: table.rows.filter((row) => !outcomes.has(row)) };
+  assertDataRowCount(dataTable.rows.length);
   const createReader = isStayTable(table.columns) ? createStayReader : createTransactionReader;
   const { questions, kind, readRow } = createReader(dataTable, answers);
   if (questions) return { questions };

@@ -60,7 +60,8 @@ const convertValue = (value) => {
   return cleanText(String(value ?? ''));
 };
 
-const convertSheet = ({ sheet, data }) => ({
+// A chart sheet has no `data`.
+const convertSheet = ({ sheet, data = [] }) => ({
   name: sheet,
   rows: data
     .map((values, index) => ({ line: index + 1, cells: values.map(convertValue) }))

@@ -1,0 +1,40 @@
+import { MAX_NAME_LENGTH } from '../schemas/fields.js';
+
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
+const truncateName = (name) => name.slice(0, MAX_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE, '');
+
+/**
+ * A proposal says what one row of a file becomes. `type` is 'expense', 'payment', 'otherIncome' or
+ * 'stay', or null for money in that has no type yet. `reason` is the code for why the row is left
+ * out by default; it stays set if the user includes the row.
+ */
+export const createProposal = ({
+  row,
+  importKey,
+  type,
+  name,
+  date,
+  amount,
+  houseId,
+  category = null,
+  contractId = null,
+  reason = null,
+  duplicateOf,
+  feeDuplicateOf = null,
+}) => ({
+  line: row.line,
+  row,
+  importKey,
+  type,
+  name: truncateName(name),
+  date,
+  amount,
+  houseId,
+  category,
+  contractId,
+  isIncluded: reason === null,
+  reason,
+  duplicateOf,
+  feeDuplicateOf,
+});
