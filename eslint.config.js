@@ -14,7 +14,7 @@ const SERVER_CODE = {
 };
 const PLATFORM_LIBRARIES = {
   regex:
-    '^(firebase|idb-keyval|expo-(?!status-bar)|react-native-image-picker|@react-native-(async-storage|google-signin|community/netinfo))',
+    '^(firebase|idb-keyval|expo-(?!status-bar)|heic-to|react-native-(image-picker|permissions)|@react-native-(async-storage|google-signin|community/netinfo))',
   message: 'Only src/adapters/ may access Firebase or the device.',
 };
 const RUNTIME_LIBRARIES = {

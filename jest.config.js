@@ -1,5 +1,8 @@
-// Packages that ship ES modules or untranspiled React Native code.
-const TRANSFORMED_PACKAGES = [
+const ES_MODULE_PACKAGES = ['p-limit', 'p-timeout', 'yocto-queue'];
+
+// Under the phone presets, these also resolve to ES modules or untranspiled React Native code.
+const PHONE_PACKAGES = [
+  ...ES_MODULE_PACKAGES,
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
@@ -8,10 +11,10 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'immer',
   'react-redux',
-  'p-timeout',
   'uuid',
 ];
-const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+
+const ignoreAllPackagesExcept = (names) => [`/node_modules/(?!${names.join('|')})`];
 
 const toTestMatch = (directories) =>
   directories.map((name) => `<rootDir>/test/${name}/**/*.test.js`);
@@ -20,14 +23,14 @@ const createNodeProject = (displayName, directories) => ({
   displayName,
   testEnvironment: 'node',
   testMatch: toTestMatch(directories),
-  transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
+  transformIgnorePatterns: ignoreAllPackagesExcept(ES_MODULE_PACKAGES),
 });
 
 const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: toTestMatch(['screens', 'adapters']),
-  transformIgnorePatterns,
+  transformIgnorePatterns: ignoreAllPackagesExcept(PHONE_PACKAGES),
 });
 
 export default {

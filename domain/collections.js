@@ -24,3 +24,6 @@ export const normalizeBooks = (books) => ({
   ...Object.fromEntries(BOOKS_COLLECTIONS.map((collection) => [collection, []])),
   ...books,
 });
+
+/** The collections that each device keeps a copy of. */
+export const SYNCED_COLLECTIONS = ['accounts', 'profiles', ...BOOKS_COLLECTIONS];

@@ -8,6 +8,8 @@ export const createFileKey = (houseId, fileId) => `${houseId}_${fileId}`;
 
 export const getHouseIdOfFile = (fileKey) => fileKey.split('_')[0];
 
+export const getFileId = (fileKey) => fileKey.split('_')[1];
+
 export const countChunks = (sizeBytes) => Math.ceil(sizeBytes / CHUNK_BYTES);
 
 export const createChunkId = (fileKey, index) => `${fileKey}_${index}`;

@@ -1,0 +1,18 @@
+import { createDeviceAdapters } from '../../src/adapters/device/createDeviceAdapters';
+import { authPersistence } from '../../src/adapters/firebase/authPersistence';
+import { getPorts } from '../settings';
+import { createEmulatorAdapters } from './emulatorAdapters';
+import { createLocalMediaStore } from './localMediaStore';
+import { mockGoogleIdentity } from './mockGoogleIdentity';
+
+export const createDevAdapters = () => {
+  const ports = getPorts(process.env.EXPO_PUBLIC_PORT_OFFSET);
+  const adapters = {
+    ...createDeviceAdapters(),
+    ...createEmulatorAdapters({ ports, persistence: authPersistence }),
+    googleIdentity: mockGoogleIdentity,
+  };
+  if (process.env.EXPO_PUBLIC_MEDIA_STORE === 'local')
+    adapters.mediaStore = createLocalMediaStore();
+  return adapters;
+};

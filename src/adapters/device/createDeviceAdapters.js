@@ -1,0 +1,25 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+
+import { connectivity } from './connectivity';
+import { createDeviceFiles } from './deviceFiles';
+import { filePicker } from './filePicker';
+import { imageDecoder } from './imageDecoder';
+import { keyValueStore } from './keyValueStore';
+import { pdfRenderer } from './pdfRenderer';
+import { sharing } from './sharing';
+
+export const createDeviceAdapters = () => ({
+  clipboard: { copyText: setStringAsync },
+  clock: { now: () => new Date() },
+  connectivity,
+  createId: randomUUID,
+  deviceFiles: createDeviceFiles('attachments'),
+  deviceLanguages: getLocales().map((locale) => locale.languageCode),
+  filePicker,
+  imageDecoder,
+  keyValueStore,
+  pdfRenderer,
+  sharing,
+});

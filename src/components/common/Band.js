@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/themedStyles';
+import { COLUMN, SPACING } from '../../theme/tokens';
+
+const OVERLAP = 64;
+
+/** The blue band at the top of a screen. The first card below it overlaps its lower edge. */
+const Band = ({ children }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.band}>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  band: { backgroundColor: colors.band, paddingBottom: OVERLAP, marginBottom: -OVERLAP },
+  content: { ...COLUMN, paddingHorizontal: SPACING.page },
+}));
+
+export default Band;

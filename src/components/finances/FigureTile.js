@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+
+const FigureTile = ({
+  label,
+  icon,
+  amount,
+  amountSoFar,
+  color = 'ink',
+  onPress,
+  testID,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Row isSpread>
+        <AppText variant="meta" color="muted">
+          {label}
+        </AppText>
+        <Icon name={icon} size={18} />
+      </Row>
+      <AppText variant="figure" color={amount < 0 ? 'danger' : color} testID={testID}>
+        {formatMoney(amount)}
+      </AppText>
+      {amountSoFar !== undefined && (
+        <AppText variant="meta" color="secondary">
+          {t('finances.soFar', { amount: formatMoney(amountSoFar) })}
+        </AppText>
+      )}
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: 2 },
+});
+
+export default FigureTile;

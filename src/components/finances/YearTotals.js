@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { SPACING } from '../../theme/tokens';
+import Pill from '../common/Pill';
+import Row from '../common/Row';
+import FigureTile from './FigureTile';
+
+const TILES = [
+  { figure: 'income', icon: 'trending-up-outline', kind: 'income' },
+  { figure: 'expenses', icon: 'receipt-outline', kind: 'expense' },
+  { figure: 'depreciation', icon: 'cube-outline', kind: 'depreciation' },
+  { figure: 'net', icon: 'wallet-outline' },
+  { figure: 'taxDue', icon: 'calculator-outline', color: 'accent' },
+];
+
+/** `reportSoFar` is given for the current year only. */
+const YearTotals = ({ report, reportSoFar, onOpenLines }) => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+
+  return (
+    <Row style={styles.tiles}>
+      {TILES.map(({ figure, kind, ...tileProps }) => (
+        <FigureTile
+          key={figure}
+          label={t(`figures.${figure}`)}
+          amount={report[figure]}
+          amountSoFar={reportSoFar?.[figure]}
+          testID={`total-${figure}`}
+          onPress={() => onOpenLines({ kind })}
+          {...tileProps}
+        >
+          {figure === 'taxDue' && report.taxable < 0 && (
+            <Pill tone="error" label={`${t('figures.loss')} ${formatMoney(-report.taxable)}`} />
+          )}
+        </FigureTile>
+      ))}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({ tiles: { alignItems: 'stretch', gap: SPACING.betweenCards } });
+
+export default YearTotals;

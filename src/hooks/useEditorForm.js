@@ -1,0 +1,60 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '../context/DialogContext';
+import { showToast } from '../utils/toast';
+import { useAppForm } from './useAppForm';
+import { useUnloadWarning } from './useUnloadWarning';
+
+/**
+ * useAppForm for a screen that closes after saving, and asks before it discards changes.
+ * `onSave` may return a function that navigates; the default is to go back.
+ */
+export const useEditorForm = ({
+  schema,
+  defaultValues,
+  onSave,
+  hasOtherChanges = false,
+  successMessage,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useDialog();
+  const isClosingRef = useRef(false);
+
+  /** Leaves the screen without asking. */
+  const close = (navigate = navigation.goBack) => {
+    isClosingRef.current = true;
+    navigate();
+  };
+
+  const form = useAppForm({
+    schema,
+    defaultValues,
+    onSubmit: async (...saveArguments) => {
+      // The button can still be tapped while the screen slides away.
+      if (isClosingRef.current) return;
+      const navigate = await onSave(...saveArguments);
+      showToast(successMessage ?? t('common.saved'));
+      close(navigate);
+    },
+  });
+
+  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0 || hasOtherChanges;
+  useUnloadWarning(hasChanges);
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const mayLeave =
+      isClosingRef.current ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        label: t('common.discard'),
+        variant: 'danger',
+        cancelLabel: t('common.keepEditing'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return { ...form, close };
+};

@@ -1,0 +1,2 @@
+// A phone app has no page to unload. See useUnloadWarning.web.js.
+export const useUnloadWarning = () => {};

@@ -1,0 +1,24 @@
+import * as account from './texts/account';
+import * as attachments from './texts/attachments';
+import * as common from './texts/common';
+import * as contracts from './texts/contracts';
+import * as errors from './texts/errors';
+import * as expenses from './texts/expenses';
+import * as finances from './texts/finances';
+import * as houses from './texts/houses';
+import * as records from './texts/records';
+import * as sync from './texts/sync';
+
+/** Each module exports `en` and `nb`. They are deep-merged, so any of them can add to `errors`. */
+export const TEXT_MODULES = Object.values({
+  account,
+  attachments,
+  common,
+  contracts,
+  errors,
+  expenses,
+  finances,
+  houses,
+  records,
+  sync,
+});

@@ -1,0 +1,16 @@
+// A route is { name, component, path, titleKey, options? }. A tab also has `icon`, and a route
+// that contains a tab navigator has `tabs`.
+import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { FINANCE_ROUTES } from './routes/financeRoutes';
+import { HOUSE_ROUTES } from './routes/houseRoutes';
+import { MAIN_ROUTE } from './routes/mainRoute';
+import { RECORD_ROUTES } from './routes/recordRoutes';
+
+export const SIGNED_IN_ROUTES = [
+  // The first route is the initial one.
+  MAIN_ROUTE,
+  ...ACCOUNT_ROUTES,
+  ...FINANCE_ROUTES,
+  ...HOUSE_ROUTES,
+  ...RECORD_ROUTES,
+];

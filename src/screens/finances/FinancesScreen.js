@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import { getYear } from '../../../domain/days';
+import AppText from '../../components/common/AppText';
+import Banner from '../../components/common/Banner';
+import EmptyState from '../../components/common/EmptyState';
+import Row from '../../components/common/Row';
+import Screen from '../../components/common/Screen';
+import SectionTitle from '../../components/common/SectionTitle';
+import SelectChip from '../../components/common/SelectChip';
+import CategoryList from '../../components/finances/CategoryList';
+import MonthList from '../../components/finances/MonthList';
+import MonthlyChart from '../../components/finances/MonthlyChart';
+import YearPicker from '../../components/finances/YearPicker';
+import YearTotals from '../../components/finances/YearTotals';
+import { useToday, useYearReport } from '../../hooks/useBooks';
+import { useHouseOptions } from '../../hooks/useOptions';
+
+const FinancesScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const houseOptions = useHouseOptions();
+  const year = route.params?.year ?? getYear(today);
+  // The filtered house may have been deleted since.
+  const houseId = houseOptions.find(({ value }) => value === route.params?.houseId)?.value;
+  const isCurrentYear = year === getYear(today);
+  const report = useYearReport({ year, houseId });
+  const reportSoFar = useYearReport({
+    year,
+    houseId,
+    throughDay: isCurrentYear ? today : undefined,
+  });
+  const hasFigures = report.income + report.expenses + report.depreciation > 0;
+  const openLines = (filters) => navigation.navigate('ReportLines', { year, houseId, ...filters });
+
+  if (houseOptions.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="bar-chart-outline"
+          title={t('finances.noHousesTitle')}
+          message={t('finances.noHousesMessage')}
+          action={{ label: t('houses.add'), onPress: () => navigation.navigate('HouseForm') }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <Row isSpread>
+        <YearPicker year={year} onChange={(newYear) => navigation.setParams({ year: newYear })} />
+        <SelectChip
+          label={t('fields.house')}
+          options={[{ value: null, label: t('finances.allHouses') }, ...houseOptions]}
+          value={houseId ?? null}
+          onChange={(newHouseId) => navigation.setParams({ houseId: newHouseId ?? undefined })}
+        />
+      </Row>
+      <YearTotals
+        report={report}
+        reportSoFar={isCurrentYear ? reportSoFar : undefined}
+        onOpenLines={openLines}
+      />
+      {isCurrentYear && hasFigures && (
+        <AppText variant="meta" color="secondary">
+          {t('finances.wholeYearNote')}
+        </AppText>
+      )}
+      {Boolean(houseId) && <Banner message={t('finances.oneHouseNote')} />}
+
+      {hasFigures ? (
+        <>
+          <SectionTitle title={t('finances.chartTitle')} />
+          <MonthlyChart months={report.months} />
+          <CategoryList
+            title={t('finances.byCategory')}
+            totals={report.expensesByCategory}
+            onOpenLines={openLines}
+          />
+          <SectionTitle title={t('finances.byMonth')} />
+          <MonthList year={year} months={report.months} onOpenLines={openLines} />
+        </>
+      ) : (
+        <EmptyState
+          icon="bar-chart-outline"
+          title={t('finances.emptyTitle', { year })}
+          message={t('finances.emptyMessage')}
+        />
+      )}
+      <CategoryList
+        title={t('finances.notDeducted')}
+        totals={report.nonDeductibleByCategory}
+        onOpenLines={openLines}
+      />
+    </Screen>
+  );
+};
+
+export default FinancesScreen;

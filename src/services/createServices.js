@@ -1,0 +1,32 @@
+import { createAccountService } from './accountService';
+import { createAttachmentService } from './attachmentService';
+import { createFailedEntryService } from './failedEntryService';
+import { createHouseService } from './houseService';
+import { createLanguageService } from './languageService';
+import { createRecordService } from './recordService';
+import { createRecurringService } from './recurringService';
+import { createServerService } from './serverService';
+import { createSessionService } from './sessionService';
+import { createSyncService } from './syncService';
+
+// A factory receives `adapters`, `store`, `i18n` and every service listed above it.
+const SERVICE_FACTORIES = {
+  language: createLanguageService,
+  sync: createSyncService,
+  server: createServerService,
+  session: createSessionService,
+  account: createAccountService,
+  attachments: createAttachmentService,
+  records: createRecordService,
+  failedEntries: createFailedEntryService,
+  houses: createHouseService,
+  recurring: createRecurringService,
+};
+
+export const createServices = (dependencies) => {
+  const services = {};
+  for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
+    services[name] = createService({ ...dependencies, ...services });
+  }
+  return services;
+};

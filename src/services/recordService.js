@@ -1,0 +1,108 @@
+import { AppError } from '../../domain/errors';
+import { createFileKey } from '../../domain/files';
+import { COLLECTION_BY_OWNER_TYPE } from '../../domain/schemas/attachment';
+import { selectAttachmentsOf, selectBooks, selectRecord } from '../store/booksSelectors';
+
+const getOwnerType = (collection) =>
+  Object.keys(COLLECTION_BY_OWNER_TYPE).find(
+    (type) => COLLECTION_BY_OWNER_TYPE[type] === collection,
+  );
+
+const createDeletion = (collection) => (record) => ({ collection, record, isDelete: true });
+
+export const createRecordService = ({
+  adapters: { clock, createId },
+  store,
+  sync,
+  attachments,
+}) => {
+  /** Stores the drafts' files on the device, and returns the changes that attach them to `owner`. */
+  const createAttachmentChanges = async (collection, owner, drafts) => {
+    const changes = [];
+    for (const { bytes, ...draft } of drafts) {
+      const fileKey = createFileKey(owner.houseId, draft.id);
+      await sync
+        .getEngine()
+        .files.put(fileKey, bytes)
+        .catch((cause) => {
+          throw new AppError('deviceStorageFailed', {}, { cause });
+        });
+      const record = {
+        ...draft,
+        houseId: owner.houseId,
+        ownerType: getOwnerType(collection),
+        ownerId: owner.id,
+        fileKey,
+        sizeBytes: bytes.length,
+      };
+      changes.push({ collection: 'attachments', record });
+    }
+    return changes;
+  };
+
+  /** Returns the changes that save `record` with `added` drafts and without `removed` attachments. */
+  const createSaveChanges = async (collection, record, { added = [], removed = [] } = {}) => [
+    { collection, record },
+    ...removed.map(createDeletion('attachments')),
+    ...(await createAttachmentChanges(collection, record, added)),
+  ];
+
+  /** Returns the changes that save `record` and copies of `sourceAttachments` under new ids. */
+  const createCopyChanges = async (collection, record, sourceAttachments) => {
+    const added = [];
+    for (const source of sourceAttachments) {
+      added.push({ ...source, id: createId(), bytes: await attachments.getBytes(source) });
+    }
+    return createSaveChanges(collection, { ...record, id: createId() }, { added });
+  };
+
+  /** Returns the changes that delete `records` and their attachments. */
+  const createDeleteChanges = (collection, records) => {
+    const deletions = records.map(createDeletion(collection));
+    // A contract's attachments can be locked, so the server deletes those.
+    if (collection === 'contracts') return deletions;
+
+    const ids = new Set(records.map((record) => record.id));
+    // The outbox itself drops the queued uploads of a deleted record.
+    const syncedAttachments = selectBooks(store.getState()).attachments.filter(
+      ({ ownerId, syncState }) => ids.has(ownerId) && !syncState,
+    );
+    return [...deletions, ...syncedAttachments.map(createDeletion('attachments'))];
+  };
+
+  // A stored record's house never changes, so a move is a copy and a delete.
+  const createMoveChanges = async (
+    collection,
+    record,
+    storedRecord,
+    { added = [], removed = [] } = {},
+  ) => {
+    const kept = selectAttachmentsOf(store.getState(), record.id).filter(
+      ({ id }) => !removed.some((attachment) => attachment.id === id),
+    );
+    return [
+      ...(await createCopyChanges(collection, record, [...kept, ...added])),
+      ...createDeleteChanges(collection, [storedRecord]),
+    ];
+  };
+
+  return {
+    createId: () => createId(),
+    getCurrentInstant: () => clock.now().toISOString(),
+    createAttachmentChanges,
+    createSaveChanges,
+    createCopyChanges,
+    createDeleteChanges,
+
+    saveRecord: async (collection, record, attachmentEdits) => {
+      const storedRecord = selectRecord(store.getState(), collection, record.id);
+      const isMove = storedRecord && storedRecord.houseId !== record.houseId;
+      const changes = isMove
+        ? await createMoveChanges(collection, record, storedRecord, attachmentEdits)
+        : await createSaveChanges(collection, record, attachmentEdits);
+      await sync.commit(changes);
+    },
+
+    deleteRecord: (collection, record) => sync.commit(createDeleteChanges(collection, [record])),
+  };
+};
