@@ -1,4 +1,22 @@
-const AREA_FACTORIES = [];
+import { createCascadeFunctions } from './cascade/cascadeFunctions.js';
+import { createPaperSigningFunctions } from './contracts/paperSigningFunctions.js';
+import { createDeletionFunctions } from './deletion/deletionFunctions.js';
+import { createFileFunctions } from './files/fileFunctions.js';
+import { createHouseFunctions } from './houses/houseFunctions.js';
+import { createProfileFunctions } from './profiles/profileFunctions.js';
+import { createRecurringFunctions } from './recurring/recurringFunctions.js';
+import { createSignInFunctions } from './signIn/signInFunctions.js';
+
+const AREA_FACTORIES = [
+  createSignInFunctions,
+  createProfileFunctions,
+  createHouseFunctions,
+  createDeletionFunctions,
+  createRecurringFunctions,
+  createPaperSigningFunctions,
+  createFileFunctions,
+  createCascadeFunctions,
+];
 
 /** Returns every Cloud Function by name. `adapters` is `{ db, auth, clock, mail, getPublicUrl }`. */
 export const createFunctions = (adapters) =>
