@@ -1,6 +1,7 @@
 // Each find function returns `{ collection, record }` or null per query, in order.
 import { addDays } from '../days.js';
 import { isStayKey, removeDateFromKey } from './importKey.js';
+import { memoize } from './memoize.js';
 import { createRecordMatcher } from './recordMatcher.js';
 import { createExpenseCandidate, listTransactionCandidates } from './transactionCandidates.js';
 import { listNameWords } from './words.js';
@@ -11,21 +12,24 @@ const BOOKING_DELAY_DAYS = 5;
 
 const createKeys = (prefix, labels) => labels.filter(Boolean).map((label) => `${prefix}|${label}`);
 
-const SAME_AMOUNT_AND_PARTY = {
-  maxDayDistance: INVOICE_DELAY_DAYS,
-  getQueryKeys: ({ signedAmount, words, contractId }) =>
-    createKeys(signedAmount, [contractId, ...words]),
-  getCandidateKeys: ({ signedAmount, name, record }) =>
-    createKeys(signedAmount, [record.contractId, ...listNameWords(name)]),
+const createSameAmountAndPartyRule = () => {
+  const listCandidateWords = memoize(listNameWords);
+  return {
+    maxDayDistance: INVOICE_DELAY_DAYS,
+    getQueryKeys: ({ signedAmount, words, contractId }) =>
+      createKeys(signedAmount, [contractId, ...words]),
+    getCandidateKeys: ({ signedAmount, name, record }) =>
+      createKeys(signedAmount, record.contractId ? [record.contractId] : listCandidateWords(name)),
+  };
 };
 
 // A row that matches one tenancy never duplicates a payment on another.
 const SAME_AMOUNT = {
   maxDayDistance: BOOKING_DELAY_DAYS,
   getQueryKeys: ({ signedAmount, contractId }) =>
-    createKeys(signedAmount, contractId ? ['other'] : ['other', 'payment']),
-  getCandidateKeys: ({ signedAmount, collection }) =>
-    createKeys(signedAmount, [collection === 'payments' ? 'payment' : 'other']),
+    contractId ? [signedAmount] : [signedAmount, `${signedAmount}|payment`],
+  getCandidateKeys: ({ signedAmount, record }) =>
+    record.contractId ? [`${signedAmount}|payment`] : [signedAmount],
 };
 
 const createStayRule = (getLabels) => ({
@@ -55,7 +59,7 @@ export const findTransactionDuplicates = (queries, books) => {
     ({ signedAmount, record }) =>
       amounts.has(signedAmount) && !undatedKeys.has(removeDateFromKey(record.importKey)),
   );
-  matcher.matchByRule(similarCandidates, SAME_AMOUNT_AND_PARTY);
+  matcher.matchByRule(similarCandidates, createSameAmountAndPartyRule());
   matcher.matchByRule(similarCandidates, SAME_AMOUNT);
   return matcher.listMatches();
 };
@@ -85,7 +89,7 @@ export const findFeeDuplicates = (queries, books) => {
   const similarCandidates = candidates.filter(
     ({ signedAmount, record }) => amounts.has(signedAmount) && !isStayKey(record.importKey),
   );
-  matcher.matchByRule(similarCandidates, SAME_AMOUNT_AND_PARTY);
+  matcher.matchByRule(similarCandidates, createSameAmountAndPartyRule());
   return matcher.listMatches();
 };
 

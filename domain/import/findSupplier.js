@@ -1,4 +1,5 @@
 import { listKnownSuppliers } from '../expenses/suppliers.js';
+import { memoize } from './memoize.js';
 import { listNameWords } from './words.js';
 
 const MAX_PHRASE_WORD_COUNT = 4;
@@ -25,8 +26,8 @@ export const createSupplierFinder = (expenses) => {
     if (phrase !== '' && !suppliersByPhrase.has(phrase))
       suppliersByPhrase.set(phrase, knownSupplier);
   }
-  return (text) => {
+  return memoize((text) => {
     const phrase = listPhrases(listNameWords(text)).find((item) => suppliersByPhrase.has(item));
     return suppliersByPhrase.get(phrase);
-  };
+  });
 };

@@ -11,13 +11,12 @@ const appendToGroup = (groups, key, item) => {
   else groups.set(key, [item]);
 };
 
-/** Returns a Map from each key to a Map from day number to candidates. */
-const indexByKeyAndDay = (candidates, getKeys) => {
-  const index = new Map();
+/** Returns a Map from each of `keys` to a Map from day number to candidates. */
+const indexByKeyAndDay = (keys, candidates, getCandidateKeys) => {
+  const index = new Map(keys.map((key) => [key, new Map()]));
   for (const candidate of candidates) {
-    for (const key of getKeys(candidate)) {
-      if (!index.has(key)) index.set(key, new Map());
-      appendToGroup(index.get(key), getDayNumber(candidate), candidate);
+    for (const key of getCandidateKeys(candidate)) {
+      if (index.has(key)) appendToGroup(index.get(key), getDayNumber(candidate), candidate);
     }
   }
   return index;
@@ -49,13 +48,19 @@ export const createRecordMatcher = (queries) => {
 
   /** Pairs a query and a candidate that share a key, the closest dates first. */
   const matchByRule = (candidates, { getQueryKeys, getCandidateKeys, maxDayDistance }) => {
-    const index = indexByKeyAndDay(candidates, getCandidateKeys);
-    if (index.size === 0) return;
-    const lookups = listUnmatchedQueries().flatMap((query) =>
-      getQueryKeys(query)
-        .filter((key) => index.has(key))
-        .map((key) => ({ query, dayNumber: getDayNumber(query), candidatesByDay: index.get(key) })),
+    if (candidates.length === 0) return;
+    const keyedQueries = listUnmatchedQueries().flatMap((query) =>
+      getQueryKeys(query).map((key) => ({ query, key })),
     );
+    const keys = keyedQueries.map(({ key }) => key);
+    const index = indexByKeyAndDay(keys, candidates, getCandidateKeys);
+    const lookups = keyedQueries
+      .filter(({ key }) => index.get(key).size > 0)
+      .map(({ query, key }) => ({
+        query,
+        dayNumber: getDayNumber(query),
+        candidatesByDay: index.get(key),
+      }));
     for (let distance = 0; distance <= maxDayDistance; distance += 1) {
       for (const { query, dayNumber, candidatesByDay } of lookups) {
         takeCandidate(query, candidatesByDay.get(dayNumber - distance));

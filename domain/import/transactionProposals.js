@@ -5,6 +5,7 @@ import { findCategoryInText } from './findCategory.js';
 import { createSupplierFinder } from './findSupplier.js';
 import { createTenancyFinder } from './findTenancies.js';
 import { createTransactionKey } from './importKey.js';
+import { memoize } from './memoize.js';
 import { createProposal } from './proposal.js';
 import { createHouseSuggester } from './suggestHouse.js';
 import { listNameWords } from './words.js';
@@ -34,19 +35,19 @@ const createTransaction = (row, kind) => {
 const createClassifier = (file, books) => {
   const suggestHouseId = createHouseSuggester(file, books.houses);
   const findSupplier = createSupplierFinder(books.expenses);
+  const findCategory = memoize(findCategoryInText);
   const findTenancies = createTenancyFinder(books);
 
   const classifyMoneyOut = (transaction) => {
     const { row } = transaction;
     const supplier = findSupplier(row.text) ?? findSupplier(row.counterparty);
     // A bank assigns its categories automatically, so the user's earlier choice precedes them.
-    const categories = [findCategoryInText(row.category), supplier?.category];
+    const categories = [findCategory(row.category), supplier?.category];
     if (file.kind === 'bankStatement') categories.reverse();
     return {
       type: 'expense',
       houseId: suggestHouseId(row, supplier?.houseId),
-      category:
-        categories.find(Boolean) ?? findCategoryInText(transaction.words.join(' ')) ?? 'other',
+      category: categories.find(Boolean) ?? findCategory(transaction.words.join(' ')) ?? 'other',
       reason: hasDepositWord(transaction) ? 'deposit' : null,
     };
   };

@@ -9,7 +9,10 @@ const STOP_WORDS = new Set(
   vipps betaling betalt nettgiro giro avtalegiro efaktura faktura overforing`.split(/\s+/),
 );
 
-/** Returns lowercase words in which SAETHER equals Sæther, because card terminals drop æ, ø and å. */
+/**
+ * Returns lowercase words in which SAETHER equals Sæther, because card terminals drop æ, ø and å.
+ * Stored import keys depend on this result.
+ */
 export const splitWords = (text) =>
   text
     .normalize('NFKD')
