@@ -8,7 +8,6 @@ const MAX_RATE_DECIMALS = 10;
  * percentage with the fewest decimals that reproduces `charge`.
  */
 const findEquivalentPercent = (charge, basis) => {
-  if (charge >= basis) return 100;
   let percent;
   for (let decimals = 0; decimals <= MAX_RATE_DECIMALS; decimals += 1) {
     percent = Number(((charge / basis) * 100).toFixed(decimals));
@@ -26,16 +25,16 @@ export const buildDepreciationElement = (books, { house, lines }, year) => {
   if (charge === 0) return null;
 
   const basis = computeDepreciationBasis(books, house, year);
-  const purchases = convertOreToWholeKroner(basis.purchases);
+  // Rounding the sum, not each term, makes a fully charged balance close at exactly 0.
+  const balance = convertOreToWholeKroner(basis.openingValue + basis.purchases);
   const openingValue = convertOreToWholeKroner(basis.openingValue);
   return {
     id: `${house.id}-depreciation`,
     saldogruppe: 'd',
-    anskaffelseskost: purchases,
+    anskaffelseskost: balance - openingValue,
     inngaaendeVerdi: openingValue,
-    // The three terms are rounded separately, so a final charge can exceed the others by a krone.
-    utgaaendeVerdi: Math.max(0, openingValue + purchases - charge),
-    avskrivningssats: basis.percent ?? findEquivalentPercent(charge, openingValue + purchases),
+    utgaaendeVerdi: balance - charge,
+    avskrivningssats: basis.percent ?? findEquivalentPercent(charge, balance),
     avskrivning: charge,
   };
 };
