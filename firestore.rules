@@ -2,6 +2,7 @@ rules_version = '2';
 
 // Every request is denied unless a rule below allows it. No rule allows `delete`: a client deletes
 // a record by replacing it with a tombstone. Keys, types and bounds mirror domain/schemas/.
+// Reading a missing key or comparing values of different types is an error, which also denies.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -17,11 +18,6 @@ service cloud.firestore {
 
     function isIntegerBetween(value, min, max) {
       return value is int && value >= min && value <= max;
-    }
-
-    // The SDK stores a whole number as an int and any other as a float.
-    function isNumberBetween(value, min, max) {
-      return value is number && value >= min && value <= max;
     }
 
     function isAmountOrZero(value) {
@@ -158,7 +154,9 @@ service cloud.firestore {
         return changesOnly(['name', 'taxId', 'taxRate'])
           && isName(data.name)
           && (!('taxId' in data) || isElevenDigits(data.taxId))
-          && isNumberBetween(data.taxRate, 0, 1);
+          && data.taxRate is number
+          && data.taxRate >= 0
+          && data.taxRate <= 1;
       }
 
       allow read: if isOwner(resource);
@@ -166,11 +164,13 @@ service cloud.firestore {
     }
 
     match /houses/{id} {
+      // Runs up to 10 times within the limit of 1,000 expressions, so it uses the cheapest forms.
       function isTaxSetting(setting) {
         return setting.size() == 3
           && isYear(setting.fromYear)
-          && setting.use in ['rental', 'own_home_half', 'own_home_most', 'own_holiday_home']
-          && isNumberBetween(setting.sharePercent, 0, 100);
+          && setting.use.matches('rental|own_home_half|own_home_most|own_holiday_home')
+          && setting.sharePercent >= 0
+          && setting.sharePercent <= 100;
       }
 
       // Unrolled, since rules have no loops.

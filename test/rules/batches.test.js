@@ -1,6 +1,7 @@
 // The rules of one commit may access at most 20 documents.
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
+import { HOUSE_RECORD_COLLECTIONS } from '../../domain/collections.js';
 import { COLLECTION_BY_OWNER_TYPE } from '../../domain/schemas/attachment.js';
 import {
   buildAttachment,
@@ -22,16 +23,7 @@ import { buildCreate, buildTombstone, buildUpdate, commitAsOwner } from './write
 
 setUpRulesEnvironment();
 
-const MIXED_COLLECTIONS = [
-  'contracts',
-  'shortTermRentals',
-  'expenses',
-  'recurringRules',
-  'depreciationItems',
-  'tenancyChanges',
-  'payments',
-  'otherIncomes',
-];
+const MIXED_COLLECTIONS = HOUSE_RECORD_COLLECTIONS.filter((name) => name !== 'attachments');
 
 const buildList = (length, buildItem) => Array.from({ length }, (_, index) => buildItem(index));
 
@@ -58,11 +50,13 @@ test('commits of 200 creates, updates and tombstones can mix 8 collections and 4
   const entries = MIXED_COLLECTIONS.flatMap((collection) =>
     buildList(25, (index) => [collection, buildRecord(collection, { houseId: getHouseId(index) })]),
   );
-  for (const buildWrite of [buildCreate, buildUpdate, buildTombstone]) {
-    await assertSucceeds(
-      commitAsOwner(...entries.map(([collection, record]) => buildWrite(collection, record))),
+  const commitEntries = (buildWrite, revision) =>
+    commitAsOwner(
+      ...entries.map(([collection, record]) => buildWrite(collection, record, { revision })),
     );
-  }
+  await assertSucceeds(commitEntries(buildCreate, 1));
+  await assertSucceeds(commitEntries(buildUpdate, 2));
+  await assertSucceeds(commitEntries(buildTombstone, 3));
 });
 
 test('one denied write denies its whole commit', async () => {

@@ -22,8 +22,11 @@ const defineInteger = (min, max) => ({
   allowed: [max, min],
   denied: [max + 1, min - 1, min + 0.5],
 });
-const defineNumber = (max) => ({ allowed: [max, 0, max / 3], denied: [max + 0.01, -0.01, '1'] });
-const defineEnum = (values) => ({ allowed: values, denied: ['unknown'] });
+const defineNumber = (max) => ({
+  allowed: [max, 0, max / 3],
+  denied: [max + 0.01, -0.01, NaN, '1'],
+});
+const defineEnum = (values) => ({ allowed: values, denied: [`${values[0]}_unknown`] });
 const makeOptional = ({ allowed, denied }) => ({ allowed: [...allowed, undefined], denied });
 
 const NAME = defineText(MAX_NAME_LENGTH);

@@ -1,13 +1,15 @@
 // Asserts that RECORD_SCHEMAS and the rules agree. Each case varies one field of the largest valid
 // record, so the allowed writes also prove that the rules stay within 1,000 expressions.
+import { inspect } from 'node:util';
+
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { RECORD_SCHEMAS } from '../../domain/schemas/recordSchemas.js';
 import { createId } from '../support/books.js';
 import { setUpRulesEnvironment } from './environment.js';
 import { FIELD_CASES } from './fieldCases.js';
-import { prepareSave } from './records.js';
-import { commitAsOwner } from './writes.js';
+import { EDITABLE_COLLECTIONS, prepareSave, seedRecord } from './records.js';
+import { buildUpdate, commitAsOwner } from './writes.js';
 
 setUpRulesEnvironment();
 
@@ -39,8 +41,9 @@ const assertDenied = async (collection, fields) => {
   await assertFails(commitAsOwner(write));
 };
 
-const labelValues = (values) =>
-  values.map((value) => [String(JSON.stringify(value)).slice(0, 61), value]);
+const LABEL_OPTIONS = { maxStringLength: 24, maxArrayLength: 1, breakLength: Infinity };
+
+const labelValues = (values) => values.map((value) => [inspect(value, LABEL_OPTIONS), value]);
 
 describe.each(Object.keys(RECORD_SCHEMAS))('%s', (collection) => {
   const largestFields = buildLargestFields(collection);
@@ -56,6 +59,11 @@ describe.each(Object.keys(RECORD_SCHEMAS))('%s', (collection) => {
       assertDenied(collection, setField(largestFields, path, value)),
     );
   });
+});
+
+test.each(EDITABLE_COLLECTIONS)('the largest record in %s can be updated', async (collection) => {
+  const record = await seedRecord(collection, buildLargestFields(collection));
+  await assertSucceeds(commitAsOwner(buildUpdate(collection, record)));
 });
 
 test('depositType account needs a depositAccount only for a deposit above 0', async () => {
