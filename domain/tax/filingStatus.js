@@ -4,10 +4,12 @@ import { isReported, listHouseYears } from './houseYears.js';
 
 const FILED_STATUSES = ['accepted', 'filed_by_hand'];
 
+export const isFiled = (submission) => FILED_STATUSES.includes(submission.status);
+
 /** Returns the latest submission for `year` that was accepted or filed by hand, or null. */
 export const findFiledSubmission = (submissions, year) => {
   const filedSubmissions = submissions.filter(
-    (submission) => submission.year === year && FILED_STATUSES.includes(submission.status),
+    (submission) => submission.year === year && isFiled(submission),
   );
   return sortBy(filedSubmissions, 'sentAt', 'id').pop() ?? null;
 };

@@ -9,7 +9,8 @@ import { useUnloadWarning } from './useUnloadWarning';
 
 /**
  * useAppForm for a screen that closes after saving, and asks before it discards changes.
- * `onSave` may return a function that navigates; the default is to go back.
+ * `onSave` may return a function that navigates; the default is to go back. If it returns false,
+ * nothing was saved and the screen stays open.
  */
 export const useEditorForm = ({
   schema,
@@ -36,6 +37,7 @@ export const useEditorForm = ({
       // The button can still be tapped while the screen slides away.
       if (isClosingRef.current) return;
       const navigate = await onSave(...saveArguments);
+      if (navigate === false) return;
       showToast(successMessage ?? t('common.saved'));
       close(navigate);
     },

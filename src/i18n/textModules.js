@@ -8,6 +8,7 @@ import * as finances from './texts/finances';
 import * as houses from './texts/houses';
 import * as records from './texts/records';
 import * as sync from './texts/sync';
+import * as taxSettings from './texts/taxSettings';
 
 /** Each module exports `en` and `nb`. They are deep-merged, so any of them can add to `errors`. */
 export const TEXT_MODULES = Object.values({
@@ -21,4 +22,5 @@ export const TEXT_MODULES = Object.values({
   houses,
   records,
   sync,
+  taxSettings,
 });

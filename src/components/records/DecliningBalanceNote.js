@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ALL_YEARS } from '../../../domain/tax/taxSettings';
 import { useRecord } from '../../hooks/useBooks';
 import Banner from '../common/Banner';
 
@@ -7,7 +8,9 @@ import Banner from '../common/Banner';
 const DecliningBalanceNote = ({ houseId }) => {
   const { t } = useTranslation();
   const year = useRecord('houses', houseId)?.decliningFromYear;
-  return year ? <Banner message={t('depreciation.decliningNote', { year })} /> : null;
+  if (!year) return null;
+  const context = year === ALL_YEARS ? 'allYears' : undefined;
+  return <Banner message={t('depreciation.decliningNote', { year, context })} />;
 };
 
 export default DecliningBalanceNote;

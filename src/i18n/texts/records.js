@@ -34,6 +34,8 @@ export const en = {
     perYear: '{{amount}} a year',
     decliningNote:
       'From {{year}} this house uses declining balance, so Finances shows the amount that is deducted.',
+    decliningNote_allYears:
+      'This house uses declining balance, so Finances shows the amount that is deducted.',
     delete: 'Delete item',
   },
 };
@@ -74,6 +76,8 @@ export const nb = {
     perYear: '{{amount}} i året',
     decliningNote:
       'Fra {{year}} bruker boligen saldoavskrivning, så beløpet som trekkes fra, står under Økonomi.',
+    decliningNote_allYears:
+      'Boligen bruker saldoavskrivning, så beløpet som trekkes fra, står under Økonomi.',
     delete: 'Slett gjenstand',
   },
 };
