@@ -1,11 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '../context/DialogContext';
 import { showToast } from '../utils/toast';
 import { useAppForm } from './useAppForm';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useDiscardWarning } from './useDiscardWarning';
 
 /**
  * useAppForm for a screen that closes after saving, and asks before it discards changes.
@@ -21,7 +20,6 @@ export const useEditorForm = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useDialog();
   const isClosingRef = useRef(false);
 
   /** Leaves the screen without asking. */
@@ -44,19 +42,7 @@ export const useEditorForm = ({
   });
 
   const hasChanges = Object.keys(form.formState.dirtyFields).length > 0 || hasOtherChanges;
-  useUnloadWarning(hasChanges);
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      isClosingRef.current ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        label: t('common.discard'),
-        variant: 'danger',
-        cancelLabel: t('common.keepEditing'),
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
-  });
+  useDiscardWarning(hasChanges, isClosingRef);
 
   return { ...form, close };
 };

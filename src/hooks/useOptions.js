@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { EXPENSE_CATEGORIES } from '../../domain/schemas/expense';
 import { selectHouses } from '../store/booksSelectors';
 
 /**
@@ -18,3 +19,13 @@ export const useOptions = (textGroup, values, descriptionGroup) => {
 
 export const useHouseOptions = () =>
   useSelector(selectHouses).map(({ id, name }) => ({ value: id, label: name }));
+
+/** Only the categories that are easy to confuse have a `description`. */
+export const useCategoryOptions = () => {
+  const { t } = useTranslation();
+  const hints = t('categoryHints', { returnObjects: true });
+  return useOptions('categories', EXPENSE_CATEGORIES).map((option) => ({
+    ...option,
+    description: hints[option.value],
+  }));
+};

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { EXPENSE_CATEGORIES } from '../../../domain/schemas/expense';
 import { useOptions } from '../../hooks/useOptions';
 import { selectReportYears } from '../../store/booksSelectors';
 import Chip from '../common/Chip';
+import ChipScroller from '../common/ChipScroller';
 import SelectChip from '../common/SelectChip';
-import TextBox from '../form/TextBox';
+import SearchBox from '../form/SearchBox';
 
 const ExpenseFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
@@ -20,22 +20,12 @@ const ExpenseFilters = ({ filters, onChange }) => {
 
   return (
     <>
-      <TextBox
-        role="searchbox"
+      <SearchBox
         label={t('expenses.search')}
-        placeholder={t('expenses.search')}
-        inputMode="search"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
         value={filters.query}
         onChange={(query) => updateFilters({ query })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         <SelectChip
           label={t('fields.year')}
           options={[{ value: null, label: t('expenses.allYears') }, ...yearOptions]}
@@ -54,11 +44,9 @@ const ExpenseFilters = ({ filters, onChange }) => {
           isSelected={filters.isMissingReceipt}
           onPress={() => updateFilters({ isMissingReceipt: !filters.isMissingReceipt })}
         />
-      </ScrollView>
+      </ChipScroller>
     </>
   );
 };
-
-const styles = StyleSheet.create({ chips: { gap: 6 } });
 
 export default ExpenseFilters;
