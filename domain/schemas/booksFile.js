@@ -1,26 +1,16 @@
-// Only the fields that the calculations read are validated, so a file can omit personal details.
 import { z } from 'zod/v3';
 
-import { removeSeparators } from '../../domain/identifiers.js';
-import { dueDayField } from '../../domain/schemas/contract.js';
-import { depreciationItemSchema } from '../../domain/schemas/depreciationItem.js';
-import { expenseTemplateSchema } from '../../domain/schemas/expense.js';
-import {
-  amountField,
-  dayField,
-  makeOptional,
-  nameField,
-  requireEndAfterStart,
-} from '../../domain/schemas/fields.js';
-import { houseSchema } from '../../domain/schemas/house.js';
-import { DEFAULT_TAX_RATE, profileSchema } from '../../domain/schemas/profile.js';
-import {
-  otherIncomeSchema,
-  paymentSchema,
-  tenancyChangeSchema,
-} from '../../domain/schemas/tenancy.js';
+import { CONTRACT_STATUSES } from '../contracts/signingStateMachine.js';
+import { removeSeparators } from '../identifiers.js';
+import { dueDayField } from './contract.js';
+import { depreciationItemSchema } from './depreciationItem.js';
+import { expenseTemplateSchema } from './expense.js';
+import { amountField, dayField, makeOptional, nameField, requireEndAfterStart } from './fields.js';
+import { houseSchema } from './house.js';
+import { DEFAULT_TAX_RATE, profileSchema } from './profile.js';
+import { otherIncomeSchema, paymentSchema, tenancyChangeSchema } from './tenancy.js';
 
-const CONTRACT_STATUSES = ['draft', 'sent', 'partially_signed', 'signed', 'cancelled', 'rejected'];
+export const BOOKS_FILE_FORMAT = 1;
 
 const id = z.string().min(1);
 const recordIds = { id, houseId: id };
@@ -70,9 +60,9 @@ const SCHEMA_BY_COLLECTION = {
 };
 
 // A repeated record would count twice, and one without a house would not count at all.
-const requireConsistentIds = (books, context) => {
+const requireConsistentIds = (books, collections, context) => {
   const houseIds = new Set(books.houses.map((house) => house.id));
-  for (const collection of Object.keys(SCHEMA_BY_COLLECTION)) {
+  for (const collection of collections) {
     const seenIds = new Set();
     books[collection].forEach((record, index) => {
       const addIssue = (field, message) =>
@@ -84,18 +74,27 @@ const requireConsistentIds = (books, context) => {
   }
 };
 
-export const booksFileSchema = z
-  .object({
-    format: z.literal(1),
-    profile: z.object({
-      taxId: makeOptional(z.string().transform(removeSeparators)),
-      taxRate: profileSchema.shape.taxRate.default(DEFAULT_TAX_RATE),
-    }),
-    ...Object.fromEntries(
-      Object.entries(SCHEMA_BY_COLLECTION).map(([collection, schema]) => [
-        collection,
-        z.array(schema).default([]),
-      ]),
-    ),
-  })
-  .superRefine(requireConsistentIds);
+/** Builds the schema of a books file from its records' schemas and its other top-level fields. */
+export const createBooksFileSchema = (schemaByCollection, topLevelFields) =>
+  z
+    .object({
+      format: z.literal(BOOKS_FILE_FORMAT),
+      ...topLevelFields,
+      ...Object.fromEntries(
+        Object.entries(schemaByCollection).map(([collection, schema]) => [
+          collection,
+          z.array(schema).default([]),
+        ]),
+      ),
+    })
+    .superRefine((books, context) =>
+      requireConsistentIds(books, Object.keys(schemaByCollection), context),
+    );
+
+/** Validates only the fields that the calculations read, so a file can omit personal details. */
+export const booksFileSchema = createBooksFileSchema(SCHEMA_BY_COLLECTION, {
+  profile: z.object({
+    taxId: makeOptional(z.string().transform(removeSeparators)),
+    taxRate: profileSchema.shape.taxRate.default(DEFAULT_TAX_RATE),
+  }),
+});
