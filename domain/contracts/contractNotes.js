@@ -21,14 +21,23 @@ const getCashDepositNote = ({ deposit, depositType }) => {
   return { code: 'depositInCash', field: 'depositType', details: {} };
 };
 
-const getShortTermNote = (contract) => {
+const getMinTermYears = (contract) =>
+  getContractTerms(contract).landlordLivesInHouse
+    ? MIN_TERM_YEARS_IN_LANDLORDS_HOUSE
+    : MIN_TERM_YEARS;
+
+/** Whether `contract` has a valid fixed term that is below the statutory minimum. */
+export const isShortTerm = (contract) => {
   const { startDate, endDate } = contract;
-  const { landlordLivesInHouse, shortTermReason } = getContractTerms(contract);
-  if (shortTermReason || !isValidDay(startDate) || !isValidDay(endDate)) return null;
-  const minYears = landlordLivesInHouse ? MIN_TERM_YEARS_IN_LANDLORDS_HOUSE : MIN_TERM_YEARS;
-  const minEndDate = addDays(addMonths(startDate, minYears * MONTHS_PER_YEAR), -1);
-  if (endDate <= startDate || endDate >= minEndDate) return null;
-  return { code: 'termNeedsReason', field: 'endDate', details: { minYears } };
+  if (!isValidDay(startDate) || !isValidDay(endDate)) return false;
+  const minTermMonths = getMinTermYears(contract) * MONTHS_PER_YEAR;
+  return endDate > startDate && endDate < addDays(addMonths(startDate, minTermMonths), -1);
+};
+
+const getShortTermNote = (contract) => {
+  if (!isShortTerm(contract) || getContractTerms(contract).shortTermReason) return null;
+  const details = { minYears: getMinTermYears(contract) };
+  return { code: 'termNeedsReason', field: 'endDate', details };
 };
 
 /**

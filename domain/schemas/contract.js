@@ -69,7 +69,11 @@ const isSet = (value) => optionalValueSchema.parse(value) !== undefined;
 
 const requireDepositAccount = ({ deposit, depositType, depositAccount }, context) => {
   if (depositType === 'account' && deposit > 0 && !isSet(depositAccount)) {
-    context.addIssue({ code: 'custom', path: ['depositAccount'], message: 'required' });
+    context.addIssue({
+      code: 'custom',
+      path: ['depositAccount'],
+      message: 'depositAccountRequired',
+    });
   }
 };
 

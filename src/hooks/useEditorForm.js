@@ -44,5 +44,5 @@ export const useEditorForm = ({
   const hasChanges = Object.keys(form.formState.dirtyFields).length > 0 || hasOtherChanges;
   useDiscardWarning(hasChanges, isClosingRef);
 
-  return { ...form, close };
+  return { ...form, hasChanges, close };
 };

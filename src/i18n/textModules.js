@@ -2,6 +2,7 @@ import * as account from './texts/account';
 import * as attachments from './texts/attachments';
 import * as common from './texts/common';
 import * as contracts from './texts/contracts';
+import * as contractTerms from './texts/contractTerms';
 import * as errors from './texts/errors';
 import * as expenses from './texts/expenses';
 import * as finances from './texts/finances';
@@ -16,6 +17,7 @@ export const TEXT_MODULES = Object.values({
   attachments,
   common,
   contracts,
+  contractTerms,
   errors,
   expenses,
   finances,

@@ -1,6 +1,7 @@
 // A route is { name, component, path, titleKey, options? }. A tab also has `icon`, and a route
 // that contains a tab navigator has `tabs`.
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { CONTRACT_ROUTES } from './routes/contractRoutes';
 import { FINANCE_ROUTES } from './routes/financeRoutes';
 import { HOUSE_ROUTES } from './routes/houseRoutes';
 import { MAIN_ROUTE } from './routes/mainRoute';
@@ -10,6 +11,7 @@ export const SIGNED_IN_ROUTES = [
   // The first route is the initial one.
   MAIN_ROUTE,
   ...ACCOUNT_ROUTES,
+  ...CONTRACT_ROUTES,
   ...FINANCE_ROUTES,
   ...HOUSE_ROUTES,
   ...RECORD_ROUTES,

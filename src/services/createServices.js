@@ -1,5 +1,6 @@
 import { createAccountService } from './accountService';
 import { createAttachmentService } from './attachmentService';
+import { createContractService } from './contractService';
 import { createFailedEntryService } from './failedEntryService';
 import { createHouseService } from './houseService';
 import { createLanguageService } from './languageService';
@@ -18,6 +19,7 @@ const SERVICE_FACTORIES = {
   account: createAccountService,
   attachments: createAttachmentService,
   records: createRecordService,
+  contracts: createContractService,
   failedEntries: createFailedEntryService,
   houses: createHouseService,
   recurring: createRecurringService,

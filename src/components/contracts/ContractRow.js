@@ -1,27 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
-import { getContractDisplayStatus } from '../../../domain/income/contractStatus';
-import { getEffectiveEndDate } from '../../../domain/tenancy/terms';
-import { useBooks, useToday } from '../../hooks/useBooks';
-import { useFormat } from '../../hooks/useFormat';
-import Pill from '../common/Pill';
+import { useContractPeriodText } from '../../hooks/useContractPeriodText';
 import RecordRow from '../records/RecordRow';
-
-const TONE_BY_STATUS = {
-  signed: 'success',
-  sent: 'warning',
-  partially_signed: 'warning',
-  cancelled: 'error',
-  rejected: 'error',
-};
+import ContractStatusPills from './ContractStatusPills';
 
 const ContractRow = ({ contract }) => {
-  const { t } = useTranslation();
-  const { formatDay } = useFormat();
-  const { tenancyChanges } = useBooks();
-  const status = getContractDisplayStatus(contract, tenancyChanges, useToday());
-  const endDate = getEffectiveEndDate(contract, tenancyChanges);
-  const period = `${formatDay(contract.startDate)} – ${endDate ? formatDay(endDate) : t('contracts.noEndDate')}`;
+  const period = useContractPeriodText(contract);
 
   return (
     <RecordRow
@@ -32,7 +14,7 @@ const ContractRow = ({ contract }) => {
       subtitle={period}
       amount={contract.monthlyRent}
     >
-      <Pill tone={TONE_BY_STATUS[status]} label={t(`contractStatuses.${status}`)} />
+      <ContractStatusPills contract={contract} />
     </RecordRow>
   );
 };

@@ -124,7 +124,7 @@ describe('deposit account', () => {
   });
 
   test.each([
-    ['', 'required'],
+    ['', 'depositAccountRequired'],
     ['12345678901', 'accountNumberInvalid'],
   ])('%p reports %s', (depositAccount, errorCode) => {
     expect(listErrors('contracts', { depositType: 'account', depositAccount })).toEqual([

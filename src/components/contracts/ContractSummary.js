@@ -1,0 +1,24 @@
+import { useContractPeriodText } from '../../hooks/useContractPeriodText';
+import { useFormat } from '../../hooks/useFormat';
+import ListRow from '../common/ListRow';
+import ContractStatusPills from './ContractStatusPills';
+
+/** Says which contract a screen is about. */
+const ContractSummary = ({ contract, onPress }) => {
+  const { formatMoney } = useFormat();
+  const period = useContractPeriodText(contract);
+
+  return (
+    <ListRow
+      icon="document-text-outline"
+      title={contract.tenantName}
+      subtitle={period}
+      value={formatMoney(contract.monthlyRent)}
+      onPress={onPress}
+    >
+      <ContractStatusPills contract={contract} />
+    </ListRow>
+  );
+};
+
+export default ContractSummary;

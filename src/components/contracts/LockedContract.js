@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { listContractActions } from '../../../domain/contracts/signingStateMachine';
+import { selectAttachmentsOf } from '../../store/booksSelectors';
+import AttachmentGrid from '../attachments/AttachmentGrid';
+import Banner from '../common/Banner';
+import Screen from '../common/Screen';
+import SectionTitle from '../common/SectionTitle';
+import DeleteRecordButton from '../records/DeleteRecordButton';
+import CopyToDraftButton from './CopyToDraftButton';
+import LockedContractFields from './LockedContractFields';
+import UndoPaperSigningButton from './UndoPaperSigningButton';
+
+const AttachmentSection = ({ contract, kind, title }) => {
+  const attachments = useSelector((state) => selectAttachmentsOf(state, contract.id)).filter(
+    (attachment) => attachment.kind === kind,
+  );
+  if (attachments.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={title} />
+      <AttachmentGrid attachments={attachments} />
+    </>
+  );
+};
+
+/** Takes the place of the form once a contract is past draft. */
+const LockedContract = ({ contract }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = listContractActions(contract);
+
+  return (
+    <Screen>
+      <Banner title={t('contracts.locked')} message={t(`lockReasons.${contract.status}`)} />
+      <LockedContractFields contract={contract} />
+      <AttachmentSection contract={contract} kind="scan" title={t('paperSigning.scan')} />
+      <AttachmentSection contract={contract} kind="photo" title={t('contracts.photos')} />
+      {actions.includes('undoPaperSigning') && <UndoPaperSigningButton contract={contract} />}
+      {actions.includes('copyToDraft') && <CopyToDraftButton contract={contract} />}
+      {actions.includes('delete') && (
+        <DeleteRecordButton
+          collection="contracts"
+          record={contract}
+          name={contract.tenantName}
+          label={t('contracts.delete')}
+          form={{ close: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default LockedContract;
