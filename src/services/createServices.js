@@ -1,6 +1,7 @@
 import { createAccountService } from './accountService';
 import { createAttachmentService } from './attachmentService';
 import { createContractService } from './contractService';
+import { createDocumentService } from './documentService';
 import { createFailedEntryService } from './failedEntryService';
 import { createHouseService } from './houseService';
 import { createLanguageService } from './languageService';
@@ -19,6 +20,7 @@ const SERVICE_FACTORIES = {
   account: createAccountService,
   attachments: createAttachmentService,
   records: createRecordService,
+  documents: createDocumentService,
   contracts: createContractService,
   failedEntries: createFailedEntryService,
   houses: createHouseService,
