@@ -22,11 +22,17 @@ export const exportWeb = async () => {
   }
 };
 
+// compression() would choose Brotli, and transfer sizes are measured as gzip.
+const preferGzip = (request, response, next) => {
+  if (request.acceptsEncodings('gzip')) request.headers['accept-encoding'] = 'gzip';
+  next();
+};
+
 /** Serves the export on the exportedWeb port, and returns the server. */
 export const serveExportedWeb = async () => {
   await assertPortsFree(['exportedWeb']);
   const application = express()
-    .use(compression(), express.static(WEB_OUTPUT_DIRECTORY))
+    .use(preferGzip, compression(), express.static(WEB_OUTPUT_DIRECTORY))
     .get('*', (request, response) =>
       response.sendFile('index.html', { root: WEB_OUTPUT_DIRECTORY }),
     );
