@@ -25,6 +25,8 @@ export const useSyncSummary = () => {
       icon: 'alert-circle-outline',
       text: t('sync.failed', { count: failedCount }),
     };
+  if (errorCode === 'deviceStorageFailed')
+    return { tone: 'error', icon: 'alert-circle-outline', text: t('errors.deviceStorageFailed') };
   if (!isOnline || errorCode) {
     return {
       tone: 'warning',

@@ -1,4 +1,3 @@
-import { AppError } from '../../domain/errors';
 import { createFileKey } from '../../domain/files';
 import { COLLECTION_BY_OWNER_TYPE } from '../../domain/schemas/attachment';
 import { selectAttachmentsOf, selectBooks, selectRecord } from '../store/booksSelectors';
@@ -21,12 +20,7 @@ export const createRecordService = ({
     const changes = [];
     for (const { bytes, ...draft } of drafts) {
       const fileKey = createFileKey(owner.houseId, draft.id);
-      await sync
-        .getEngine()
-        .files.put(fileKey, bytes)
-        .catch((cause) => {
-          throw new AppError('deviceStorageFailed', {}, { cause });
-        });
+      await sync.getEngine().files.put(fileKey, bytes);
       const record = {
         ...draft,
         houseId: owner.houseId,

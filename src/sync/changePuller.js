@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { SYNCED_COLLECTIONS } from '../../domain/collections';
+import { AppError } from '../../domain/errors';
 import { getCursor, getLaterCursor, isAfter, START_CURSOR } from './cursor';
 
 const PAGE_SIZE = 1000;
@@ -29,11 +30,8 @@ export const createChangePuller = ({ database, cache, userId, signal, onChange }
         cursor: startCursor,
         pageSize: PAGE_SIZE,
       });
-      if (
-        signal.aborted ||
-        (documents.length === 0 && state.isLoaded && startCursor === firstCursor)
-      )
-        return;
+      if (signal.aborted) throw new AppError('signedOut');
+      if (documents.length === 0 && state.isLoaded && startCursor === firstCursor) return;
 
       isLastPage = documents.length < PAGE_SIZE;
       const cursor = documents.length > 0 ? getCursor(documents.at(-1)) : startCursor;

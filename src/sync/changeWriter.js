@@ -63,11 +63,7 @@ export const createChangeWriter = ({ cache, outbox, createId, discardEntries }) 
     const newEntries = changes.map((change, index) =>
       createEntry(change, view, `${commitId}-${index}`),
     );
-    try {
-      await outbox.add(newEntries);
-    } catch (cause) {
-      throw new AppError('deviceStorageFailed', {}, { cause });
-    }
+    await outbox.add(newEntries);
     await outbox.remove(listReplacedFailures(oldEntries, newEntries));
     await discardEntries(listOrphanedUploads(oldEntries, newEntries));
   };

@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/errors';
-import { getOwnerKey, isUpload } from './attachmentEntries';
+import { getOwnerKey, getOwnerReference, isUpload } from './attachmentEntries';
 import { getRecordKey, isPending } from './outbox';
 
 const MAX_BATCH_SIZE = 200;
@@ -16,6 +16,11 @@ const PERMANENT_ERROR_CODES = [
 ];
 
 const isPermanentError = (error) => PERMANENT_ERROR_CODES.includes(error.code);
+
+const listCollections = (entries) => [...new Set(entries.map((entry) => entry.collection))];
+
+const listRequiredRecords = (entry) =>
+  isUpload(entry) ? [entry, getOwnerReference(entry.fields)] : [entry];
 
 /** Returns the oldest pending entry of each record; later ones depend on its revision. */
 const listSendableEntries = (entries) => {
@@ -37,8 +42,6 @@ export const createOutboxSender = ({
   userId,
   onUploadProgress,
 }) => {
-  const listCollections = (entries) => [...new Set(entries.map((entry) => entry.collection))];
-
   /** After a lost response, the server already has the write, and perhaps later ones on top. */
   const isApplied = (entry) => {
     const document = cache.getDocument(entry.collection, entry.id);
@@ -53,7 +56,8 @@ export const createOutboxSender = ({
   const getConflictCode = (entry) => {
     const document = cache.getDocument(entry.collection, entry.id);
     if (cache.isHouseDeleted(entry.houseId)) return 'houseDeleted';
-    if (document?.deleted) return 'deletedElsewhere';
+    const isDeleted = ({ collection, id }) => cache.getDocument(collection, id)?.deleted;
+    if (listRequiredRecords(entry).some(isDeleted)) return 'deletedElsewhere';
     return (document?.revision ?? 0) === entry.baseRevision ? null : 'changedElsewhere';
   };
 
@@ -68,9 +72,8 @@ export const createOutboxSender = ({
   };
 
   const handleRefusal = async (entries, error) => {
-    await Promise.all(
-      ['accounts', ...listCollections(entries)].map((collection) => puller.verify(collection)),
-    );
+    const collections = ['accounts', ...listCollections(entries.flatMap(listRequiredRecords))];
+    await Promise.all(collections.map((collection) => puller.verify(collection)));
     const unapplied = entries.filter((entry) => !isApplied(entry));
     await outbox.remove(entries.filter(isApplied));
 

@@ -1,6 +1,7 @@
 import { getFileId, getHouseIdOfFile } from '../../domain/files';
 import { isUpload } from './attachmentEntries';
 import { readOutboxGroups } from './outbox';
+import { throwStorageError } from './throwStorageError';
 
 const MAX_CACHED_BYTES = 200 * 1024 * 1024;
 
@@ -21,7 +22,7 @@ export const createUserFiles = ({ deviceFiles, outboxStorage, userId }) => {
   };
 
   return {
-    put: (fileKey, bytes) => deviceFiles.put(prefix + fileKey, bytes),
+    put: (fileKey, bytes) => deviceFiles.put(prefix + fileKey, bytes).catch(throwStorageError),
     get: (fileKey) => deviceFiles.get(prefix + fileKey),
     getUri: (fileKey) => deviceFiles.getUri(prefix + fileKey),
     remove: (fileKey) => deviceFiles.remove(prefix + fileKey),

@@ -1,3 +1,5 @@
+import { throwStorageError } from './throwStorageError';
+
 // Raise this, and migrate the old keys, when the shape of a stored value changes.
 const STORAGE_FORMAT = 1;
 
@@ -30,7 +32,9 @@ export const createUserStorage = ({ keyValueStore, userId, area }) => {
     },
     /** Writes all pairs or none. */
     write: (pairs) =>
-      keyValueStore.setMany(pairs.map(([key, value]) => [prefix + key, JSON.stringify(value)])),
+      keyValueStore
+        .setMany(pairs.map(([key, value]) => [prefix + key, JSON.stringify(value)]))
+        .catch(throwStorageError),
     remove: (keys) => keyValueStore.removeMany(keys.map((key) => prefix + key)),
     clear: async () => keyValueStore.removeMany(await listStoreKeys()),
   };

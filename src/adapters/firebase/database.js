@@ -18,6 +18,7 @@ import {
 
 import { awaitRequest } from './request';
 
+const RESUBSCRIBE_DELAY_MS = 15_000;
 const MICROSECONDS_PER_SECOND = 1_000_000;
 const NANOSECONDS_PER_MICROSECOND = 1000;
 
@@ -78,14 +79,30 @@ export const createDatabase = ({ firestore, firestoreSettings }) => ({
 
   /** Calls `onCursor` with the position of the collection's newest document, whenever it changes. */
   watchNewestCursor: ({ collection, userId }, onCursor) => {
-    const subscription = import('./newestDocumentListener')
-      .then(({ watchNewestDocument }) =>
-        watchNewestDocument(
+    let isStopped = false;
+    let cancel = () => {};
+
+    // The SDK reconnects after a network failure, but not after a refusal or a failed import.
+    const subscribeLater = () => {
+      if (isStopped) return;
+      const timer = setTimeout(subscribe, RESUBSCRIBE_DELAY_MS);
+      cancel = () => clearTimeout(timer);
+    };
+
+    const subscribe = () =>
+      import('./newestDocumentListener').then(({ watchNewestDocument }) => {
+        if (isStopped) return;
+        cancel = watchNewestDocument(
           { app: firestore.app, firestoreSettings, collection, userId },
           (snapshot) => onCursor(convertToDocument(snapshot)),
-        ),
-      )
-      .catch(console.warn);
-    return () => subscription.then((unsubscribe) => unsubscribe?.());
+          subscribeLater,
+        );
+      }, subscribeLater);
+
+    subscribe();
+    return () => {
+      isStopped = true;
+      cancel();
+    };
   },
 });

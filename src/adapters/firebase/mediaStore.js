@@ -19,31 +19,32 @@ export const createMediaStore = ({ firestore, functions, getUserId }) => {
     return snapshot.data();
   };
 
+  const writeChunks = async (fileKey, bytes, onProgress) => {
+    const fileFields = { authUserId: getUserId(), houseId: getHouseIdOfFile(fileKey), fileKey };
+    const chunkCount = countChunks(bytes.length);
+    for (let index = 0; index < chunkCount; index += 1) {
+      const data = encodeBase64(getChunkBytes(bytes, index));
+      const chunkReference = doc(firestore, 'fileChunks', createChunkId(fileKey, index));
+      await awaitRequest(setDoc(chunkReference, { ...fileFields, index, data }));
+      onProgress((index + 1) / chunkCount);
+    }
+    await awaitRequest(
+      updateDoc(doc(firestore, 'files', fileKey), { isReady: true, updatedAt: serverTimestamp() }),
+    );
+  };
+
   return {
     put: async (fileKey, bytes, mime, onProgress = () => {}) => {
+      const reserveFile = () =>
+        functions.call('reserveFile', { fileKey, mime, sizeBytes: bytes.length });
       onProgress(0);
-      const authUserId = getUserId();
-      const { isReady } = await functions.call('reserveFile', {
-        fileKey,
-        mime,
-        sizeBytes: bytes.length,
-      });
-      if (isReady) return;
-
-      const houseId = getHouseIdOfFile(fileKey);
-      const chunkCount = countChunks(bytes.length);
-      for (let index = 0; index < chunkCount; index += 1) {
-        const data = encodeBase64(getChunkBytes(bytes, index));
-        const chunkReference = doc(firestore, 'fileChunks', createChunkId(fileKey, index));
-        await awaitRequest(setDoc(chunkReference, { authUserId, houseId, fileKey, index, data }));
-        onProgress((index + 1) / chunkCount);
+      if ((await reserveFile()).isReady) return;
+      try {
+        await writeChunks(fileKey, bytes, onProgress);
+      } catch (error) {
+        // Another browser tab can finish the same upload first, which freezes the chunks.
+        if (error.code !== 'permissionDenied' || !(await reserveFile()).isReady) throw error;
       }
-      await awaitRequest(
-        updateDoc(doc(firestore, 'files', fileKey), {
-          isReady: true,
-          updatedAt: serverTimestamp(),
-        }),
-      );
     },
 
     get: async (fileKey) => {

@@ -1,0 +1,155 @@
+import { buildBooks, buildExpense, buildHouse, createId } from '../support/books.js';
+import { buildDraft, closeDevices, openDevice } from '../support/device.js';
+import { createLandlord, listRecords, waitUntil } from '../support/emulator.js';
+
+let landlord;
+let expense;
+let phone;
+let laptop;
+
+const listStoredAmounts = async () =>
+  (await listRecords(landlord, 'expenses')).map(({ amount }) => amount).sort();
+
+const saveAmount = (device, amount, added) =>
+  device.services.records.saveRecord('expenses', { ...expense, amount }, { added });
+
+const deleteExpense = (device) => device.services.records.deleteRecord('expenses', expense);
+
+/** Makes `phoneChange` offline, lets `laptopChange` reach the server first, and reconnects. */
+const createConflict = async (phoneChange, laptopChange) => {
+  phone.setOnline(false);
+  await phoneChange();
+  await laptopChange();
+  await laptop.waitUntilSynced();
+  phone.setOnline(true);
+  return phone.waitForFailedEntries();
+};
+
+beforeEach(async () => {
+  const houses = [buildHouse(), buildHouse({ id: createId(), name: 'Hytta' })];
+  landlord = await createLandlord(
+    buildBooks({ houses, expenses: [buildExpense({ amount: 100_00 })] }),
+  );
+  [expense] = landlord.books.expenses;
+  [phone, laptop] = await Promise.all([openDevice(landlord), openDevice(landlord)]);
+});
+
+afterEach(closeDevices);
+
+describe('a write that is sent again after a lost response', () => {
+  const resendAfter = async (laptopChange) => {
+    phone.shouldLoseResponse = () => true;
+    await saveAmount(phone, 200_00);
+    await waitUntil(() => laptop.books.expenses[0].amount === 200_00);
+    await laptopChange();
+    await laptop.waitUntilSynced();
+    phone.shouldLoseResponse = () => false;
+    await phone.restartApp();
+    await phone.waitUntilSynced();
+  };
+
+  test('does not undo another device’s later edit', async () => {
+    await resendAfter(() => saveAmount(laptop, 300_00));
+
+    expect(await listStoredAmounts()).toEqual([300_00]);
+    expect(phone.syncStatus.failedEntries).toEqual([]);
+  });
+
+  test('does not undo another device’s later delete', async () => {
+    await resendAfter(() => deleteExpense(laptop));
+
+    expect(await listStoredAmounts()).toEqual([]);
+    expect(phone.syncStatus.failedEntries).toEqual([]);
+  });
+});
+
+describe('an edit of a record that another device has edited', () => {
+  let entry;
+
+  beforeEach(async () => {
+    [entry] = await createConflict(
+      () => saveAmount(phone, 200_00, [buildDraft()]),
+      () => saveAmount(laptop, 300_00),
+    );
+  });
+
+  test('is kept with the reason, while the server’s version shows', () => {
+    expect(entry).toMatchObject({ failureCode: 'changedElsewhere', fields: { amount: 200_00 } });
+    expect(phone.books.expenses).toMatchObject([{ amount: 300_00 }]);
+  });
+
+  test('blocks no other entry', async () => {
+    await phone.services.records.saveRecord('expenses', {
+      ...expense,
+      id: createId(),
+      amount: 400_00,
+    });
+    await phone.waitUntilSynced();
+
+    expect(await listStoredAmounts()).toEqual([300_00, 400_00]);
+  });
+
+  test('replaces the server’s version on retry', async () => {
+    await phone.services.failedEntries.retryEntry(entry);
+    await phone.waitUntilSynced();
+
+    expect(await listStoredAmounts()).toEqual([200_00]);
+    expect(phone.syncStatus.failedEntries).toEqual([]);
+  });
+
+  test('still delivers its receipt when it is discarded', async () => {
+    await phone.services.failedEntries.discardEntry(entry);
+    await phone.waitUntilSynced();
+
+    expect(await listStoredAmounts()).toEqual([300_00]);
+    expect(await listRecords(landlord, 'attachments')).toHaveLength(1);
+  });
+});
+
+test('an edit does not bring back a record that another device has deleted', async () => {
+  const entries = await createConflict(
+    () => saveAmount(phone, 200_00),
+    () => deleteExpense(laptop),
+  );
+
+  expect(entries).toMatchObject([{ failureCode: 'deletedElsewhere' }]);
+  expect(await listStoredAmounts()).toEqual([]);
+});
+
+test('a delete does not remove a record that another device has edited', async () => {
+  const entries = await createConflict(
+    () => deleteExpense(phone),
+    () => saveAmount(laptop, 300_00),
+  );
+
+  expect(entries).toMatchObject([{ failureCode: 'changedElsewhere', fields: null }]);
+  expect(phone.books.expenses).toMatchObject([{ amount: 300_00 }]);
+});
+
+test('an entry whose house was deleted moves to another house with its receipt', async () => {
+  const draft = buildDraft();
+  const otherHouseId = landlord.books.houses[1].id;
+  const [entry] = await createConflict(
+    () => saveAmount(phone, 200_00, [draft]),
+    () => laptop.services.houses.deleteHouse(landlord.houseId),
+  );
+  expect(entry.failureCode).toBe('houseDeleted');
+
+  await phone.services.failedEntries.moveEntry(entry, otherHouseId);
+  await waitUntil(() => laptop.books.attachments.length === 1);
+
+  expect(laptop.books.expenses).toMatchObject([{ houseId: otherHouseId, amount: 200_00 }]);
+  expect(await laptop.services.attachments.getBytes(laptop.books.attachments[0])).toEqual(
+    draft.bytes,
+  );
+});
+
+test('a house that another device deletes takes its records and files off this one', async () => {
+  await saveAmount(phone, 200_00, [buildDraft()]);
+  await phone.waitUntilSynced();
+  await laptop.services.houses.deleteHouse(landlord.houseId);
+  await waitUntil(() => phone.adapters.deviceFiles.bytesByName.size === 0);
+
+  expect(phone.books).toMatchObject({ houses: [{ name: 'Hytta' }], expenses: [], attachments: [] });
+  expect([...phone.adapters.keyValueStore.values.values()].join()).not.toContain(expense.id);
+});
