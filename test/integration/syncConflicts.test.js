@@ -151,5 +151,5 @@ test('a house that another device deletes takes its records and files off this o
   await waitUntil(() => phone.adapters.deviceFiles.bytesByName.size === 0);
 
   expect(phone.books).toMatchObject({ houses: [{ name: 'Hytta' }], expenses: [], attachments: [] });
-  expect([...phone.adapters.keyValueStore.values.values()].join()).not.toContain(expense.id);
+  expect([...phone.adapters.keyValueStore.values.values()].join()).not.toContain(expense.supplier);
 });

@@ -94,8 +94,9 @@ class Device {
 export const openDevice = async (user, otherAdapters = {}) => {
   const device = new Device(otherAdapters);
   openDevices.push(device);
+  await device.adapters.auth.signInWithToken(await createCustomToken(user.userId));
   device.launchApp();
-  await device.signIn(user);
+  await device.waitUntilLoaded();
   return device;
 };
 

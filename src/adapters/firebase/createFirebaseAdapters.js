@@ -1,4 +1,4 @@
-import { initializeFirestore } from 'firebase/firestore/lite';
+import { initializeFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import { createAuth } from './auth';
@@ -8,6 +8,9 @@ import { awaitRequest } from './request';
 
 // Deleting a large house is the slowest callable.
 const CALLABLE_TIMEOUT_MS = 120_000;
+
+// The SDK logs each failed request with its content, which can include the tax ID.
+setLogLevel('silent');
 
 export const createFirebaseAdapters = ({
   firebaseAuth,
