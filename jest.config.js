@@ -31,6 +31,10 @@ const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: toTestMatch(['screens', 'adapters']),
   transformIgnorePatterns: ignoreAllPackagesExcept(PHONE_PACKAGES),
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/phone/mockNativeLibraries.js',
+    '<rootDir>/test/support/phone/failOnConsoleOutput.js',
+  ],
 });
 
 export default {

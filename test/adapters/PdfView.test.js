@@ -6,10 +6,6 @@ import PdfView from '../../src/components/documents/PdfView.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
 import { listFiles, resetFileSystem } from '../support/doubles/expoFileSystem.js';
 
-jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('@react-native-vector-icons/ionicons', () => 'Ionicons');
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
 const BYTES = Uint8Array.of(1, 2, 3);
 
 const findViewer = () => screen.findByLabelText('PDF document');

@@ -1,0 +1,70 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { screen } from '@testing-library/react-native';
+
+import { LINKING } from '../../src/navigation/linking.js';
+import { SIGNED_IN_ROUTES } from '../../src/navigation/routes.js';
+import { buildBooks } from '../support/books.js';
+import { listNativeTreeProblems } from '../support/phone/nativeTreeProblems.js';
+import { createScreenAdapters, renderApp } from '../support/phone/renderApp.js';
+import * as books from '../support/phone/screenBooks.js';
+
+const HOUSE_PATH = `houses/${books.HOUSE.id}`;
+
+// Each row is a link and a text that its screen shows. Every route needs at least one row.
+const ROUTE_CASES = [
+  ['', 'Hello, Kari'],
+  ['finances', 'Monthly breakdown'],
+  ['finances/2026', 'Rørlegger AS'],
+
+  ['settings', 'kari@example.com'],
+  ['settings/profile', 'Tax rate (%)'],
+  ['settings/sync', 'Everything is synced'],
+  ['settings/delete-account', 'Delete account'],
+
+  ['house', 'Unit type'],
+  [`house/${books.HOUSE.id}`, 'Delete house'],
+  [`${HOUSE_PATH}/contracts`, 'Ola Hansen'],
+  [`${HOUSE_PATH}/short-term`, 'Anna Berg'],
+  [`${HOUSE_PATH}/expenses`, 'Rørlegger AS'],
+  [`${HOUSE_PATH}/depreciation`, 'Sofa'],
+
+  ['expense', 'Recurring'],
+  [`expense/${books.EXPENSE.id}`, 'Delete expense'],
+  ['expense/unknown-id', 'This is no longer here'],
+  [`${HOUSE_PATH}/stay/${books.STAY.id}`, 'Delete stay'],
+  [`${HOUSE_PATH}/item/${books.DEPRECIATION_ITEM.id}`, 'Remaining value'],
+  [`${HOUSE_PATH}/recurring`, 'Strøm AS'],
+  [`recurring/${books.RULE.id}`, 'Delete recurring expense'],
+];
+
+const listRouteNames = ({ routes }) =>
+  routes.flatMap(({ name, state }) => [name, ...(state ? listRouteNames(state) : [])]);
+
+const expectScreenToShow = (text) => {
+  expect(screen.getAllByText(text)[0]).toBeVisible();
+  expect(listNativeTreeProblems()).toEqual([]);
+};
+
+test('every route has a row in ROUTE_CASES', () => {
+  const testedNames = ROUTE_CASES.flatMap(([path]) =>
+    listRouteNames(getStateFromPath(path, LINKING.config)),
+  );
+  const untestedNames = SIGNED_IN_ROUTES.flatMap((route) => [route, ...(route.tabs ?? [])])
+    .map(({ name }) => name)
+    .filter((name) => !testedNames.includes(name));
+  expect(untestedNames).toEqual([]);
+});
+
+test.each(ROUTE_CASES)('leiebok://%s shows "%s"', async (path, text) => {
+  await renderApp(path);
+  expectScreenToShow(text);
+});
+
+test.each([
+  ['is signed out', 'Send code', { isSignedIn: false }],
+  ['has no profile', 'Continue', { books: buildBooks({ profile: null, houses: [] }) }],
+  ['has no house', 'Add your first house', { books: buildBooks({ houses: [] }) }],
+])('a user who %s sees "%s"', async (_, text, backendOptions) => {
+  await renderApp('', createScreenAdapters(backendOptions));
+  expectScreenToShow(text);
+});
