@@ -28,6 +28,10 @@ const ROUTE_CASES = [
   [`${HOUSE_PATH}/expenses`, 'Rørlegger AS'],
   [`${HOUSE_PATH}/depreciation`, 'Sofa'],
 
+  [`${HOUSE_PATH}/contract/${books.DRAFT_CONTRACT.id}`, 'Save draft'],
+  [`${HOUSE_PATH}/contract/${books.SIGNED_CONTRACT.id}`, 'A signed contract cannot be edited.'],
+  [`contracts/${books.DRAFT_CONTRACT.id}/paper-signing`, 'Date signed'],
+
   ['expense', 'Recurring'],
   [`expense/${books.EXPENSE.id}`, 'Delete expense'],
   ['expense/unknown-id', 'This is no longer here'],
