@@ -6,6 +6,7 @@ import { createHouseFunctions } from './houses/houseFunctions.js';
 import { createProfileFunctions } from './profiles/profileFunctions.js';
 import { createRecurringFunctions } from './recurring/recurringFunctions.js';
 import { createSignInFunctions } from './signIn/signInFunctions.js';
+import { createTaxFunctions } from './tax/taxFunctions.js';
 
 const AREA_FACTORIES = [
   createSignInFunctions,
@@ -16,6 +17,7 @@ const AREA_FACTORIES = [
   createPaperSigningFunctions,
   createFileFunctions,
   createCascadeFunctions,
+  createTaxFunctions,
 ];
 
 /** Returns every Cloud Function by name. `adapters` is `{ db, auth, clock, mail, getPublicUrl }`. */

@@ -2,12 +2,14 @@ import { createFunctions } from '../../functions/createFunctions.js';
 import { FUNCTIONS_URL } from '../environment.js';
 import { auth, db } from '../firebaseAdmin.js';
 import { mailboxMail } from '../standIns/mailbox/adapter.js';
+import { standInTaxPortal } from '../standIns/taxPortal/adapter.js';
 
 export const devAdapters = {
   db,
   auth,
   clock: { now: () => new Date() },
   mail: mailboxMail,
+  taxPortal: standInTaxPortal,
   getPublicUrl: () => FUNCTIONS_URL,
 };
 

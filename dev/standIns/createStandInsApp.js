@@ -1,6 +1,7 @@
 import express from 'express';
 
 import { createMailboxRouter } from './mailbox/router.js';
+import { createTaxPortalRouter } from './taxPortal/router.js';
 
 // A mail can carry a 10 MB PDF as base64.
 const MAX_BODY_SIZE = '50mb';
@@ -10,4 +11,5 @@ export const createStandInsApp = () =>
   express()
     .use(express.json({ limit: MAX_BODY_SIZE }), express.urlencoded({ extended: false }))
     .use('/mailbox', createMailboxRouter())
+    .use('/tax-portal', createTaxPortalRouter())
     .get('/', (request, response) => response.redirect('/mailbox'));

@@ -1,5 +1,6 @@
 // A check asks the landlord to review something. It never prevents filing.
 import { convertKronerToOre, sumAmounts } from '../money.js';
+import { filterLines } from '../report/filterLines.js';
 import { getYearPeriod, intersectPeriods } from '../report/period.js';
 import { sortBy } from '../report/sortBy.js';
 import { getTenancyTerms, isSigned } from '../tenancy/terms.js';
@@ -21,9 +22,10 @@ const COST_CHECKS = [
 
 const checkReceipts = ({ lines, report }, attachmentOwnerIds) => {
   if (!report.ordinary) return [];
-  const linesWithoutReceipt = lines.filter(
-    ({ kind, collection, recordId }) =>
-      kind === 'expense' && collection === 'expenses' && !attachmentOwnerIds.has(recordId),
+  const linesWithoutReceipt = filterLines(
+    lines,
+    { kind: 'expense', receipt: 'missing' },
+    attachmentOwnerIds,
   );
   if (linesWithoutReceipt.length === 0) return [];
   const recordIds = linesWithoutReceipt.map(({ recordId }) => recordId).sort();

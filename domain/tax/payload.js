@@ -25,6 +25,8 @@ const BUILDER_BY_FORM_TYPE = {
 
 export const FORM_TYPES = Object.keys(BUILDER_BY_FORM_TYPE);
 
+export const DEFAULT_FORM_TYPE = 'rental_attachment';
+
 export const buildPayload = (houseYears, { year, formType, taxId }) => {
   if (!FORM_TYPES.includes(formType)) {
     throw new RangeError(`formType must be ${FORM_TYPES.join(' or ')}, received ${formType}`);

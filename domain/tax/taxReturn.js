@@ -1,19 +1,23 @@
 import { getYear } from '../days.js';
 import { isValidTaxId } from '../identifiers.js';
 import { listFilingChecks } from './filingChecks.js';
+import { findFiledSubmission } from './filingStatus.js';
 import { isReported, listHouseYears } from './houseYears.js';
 import { listNotes } from './notes.js';
 import { buildPayload } from './payload.js';
 import { getRates } from './rates.js';
 
-const listBlockers = (houseYears, { taxId, year, today }) =>
-  [
-    !isValidTaxId(taxId ?? '') && 'taxIdMissing',
-    !houseYears.some(isReported) && 'nothingToReport',
+const listBlockers = (books, houseYears, { year, today, isFiledByHand }) => {
+  // A correction by hand may remove every figure of the earlier filing.
+  const mayBeEmpty = isFiledByHand && findFiledSubmission(books.submissions, year) !== null;
+  return [
+    !isFiledByHand && !isValidTaxId(books.profile.taxId ?? '') && 'taxIdMissing',
+    !mayBeEmpty && !houseYears.some(isReported) && 'nothingToReport',
     // Skatteetaten's schema accepts any year and a negative income.
     year > getYear(today) && 'yearNotStarted',
     houseYears.some(({ report }) => report.income < 0) && 'incomeNegative',
   ].filter(Boolean);
+};
 
 const listOmissions = ({ report }) => {
   const { houseId, income, sharePercent, taxFree, standard } = report;
@@ -35,14 +39,15 @@ const listCeilingSwitches = (houseYears) =>
 
 /**
  * Returns the `payload` for `year`, in whole kroner, and everything to show before it is filed,
- * with amounts in øre. The result does not depend on the order of the records.
+ * with amounts in øre. The result does not depend on the order of the records. With
+ * `isFiledByHand`, the landlord signs in to Skatteetaten, so no tax ID is needed.
  */
-export const prepareTaxReturn = (books, { year, formType, today }) => {
+export const prepareTaxReturn = (books, { year, formType, today, isFiledByHand = false }) => {
   const { taxId } = books.profile;
   const houseYears = listHouseYears(books, year);
   return {
     payload: buildPayload(houseYears, { year, formType, taxId }),
-    blockers: listBlockers(houseYears, { taxId, year, today }),
+    blockers: listBlockers(books, houseYears, { year, today, isFiledByHand }),
     ceilingSwitches: listCeilingSwitches(houseYears),
     omissions: houseYears.flatMap(listOmissions),
     checks: listFilingChecks(books, houseYears, year),

@@ -6,6 +6,7 @@ export { waitUntil } from '../../dev/waitUntil.js';
 export { callAs } from './emulator/callables.js';
 export { countDocumentsWith, listRecords, readDocument } from './emulator/documents.js';
 export { readMail, readSignInCode, setMailRejected } from './emulator/mailbox.js';
+export { listPortalFilings, setTaxPortalMode } from './emulator/taxPortal.js';
 export {
   createCustomToken,
   createEmail,

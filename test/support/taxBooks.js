@@ -110,3 +110,14 @@ export const prepareReturn = (books, options) =>
     today: '2027-01-07',
     ...options,
   });
+
+/** An accepted rental attachment for 2026, with the figures that `books` give. */
+export const buildSubmission = (books, fields) => ({
+  id: createId(),
+  year: 2026,
+  formType: 'rental_attachment',
+  payload: prepareReturn(books).payload,
+  status: 'accepted',
+  sentAt: '2027-01-05T10:00:00.000Z',
+  ...fields,
+});

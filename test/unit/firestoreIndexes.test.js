@@ -31,6 +31,17 @@ describe.each(SYNCED_COLLECTIONS)('%s', (collectionGroup) => {
   });
 });
 
+test("a year's expenses have an index for the tax return", () => {
+  expect(indexes).toContainEqual({
+    collectionGroup: 'expenses',
+    queryScope: 'COLLECTION',
+    fields: [
+      { fieldPath: 'authUserId', order: 'ASCENDING' },
+      { fieldPath: 'date', order: 'ASCENDING' },
+    ],
+  });
+});
+
 test('chunk data is exempt from indexing', () => {
   expect(fieldOverrides).toContainEqual({
     collectionGroup: 'fileChunks',
