@@ -9,7 +9,11 @@ import * as finances from './texts/finances';
 import * as houses from './texts/houses';
 import * as records from './texts/records';
 import * as sync from './texts/sync';
+import * as taxFiling from './texts/taxFiling';
+import * as taxRules from './texts/taxRules';
 import * as taxSettings from './texts/taxSettings';
+import * as taxStatement from './texts/taxStatement';
+import * as taxSubmissions from './texts/taxSubmissions';
 
 /** Each module exports `en` and `nb`. They are deep-merged, so any of them can add to `errors`. */
 export const TEXT_MODULES = Object.values({
@@ -24,5 +28,9 @@ export const TEXT_MODULES = Object.values({
   houses,
   records,
   sync,
+  taxFiling,
+  taxRules,
   taxSettings,
+  taxStatement,
+  taxSubmissions,
 });

@@ -6,6 +6,7 @@ export const LINK_BY_COLLECTION = {
   expenses: { paramName: 'expenseId', routeName: 'ExpenseForm' },
   recurringRules: { paramName: 'ruleId', routeName: 'RecurringRuleForm' },
   depreciationItems: { paramName: 'itemId', routeName: 'DepreciationForm' },
+  submissions: { paramName: 'submissionId', routeName: 'Submission' },
 };
 
 export const openRecord = (navigation, collection, record) => {

@@ -6,6 +6,7 @@ import { FINANCE_ROUTES } from './routes/financeRoutes';
 import { HOUSE_ROUTES } from './routes/houseRoutes';
 import { MAIN_ROUTE } from './routes/mainRoute';
 import { RECORD_ROUTES } from './routes/recordRoutes';
+import { TAX_ROUTES } from './routes/taxRoutes';
 
 export const SIGNED_IN_ROUTES = [
   // The first route is the initial one.
@@ -15,4 +16,5 @@ export const SIGNED_IN_ROUTES = [
   ...FINANCE_ROUTES,
   ...HOUSE_ROUTES,
   ...RECORD_ROUTES,
+  ...TAX_ROUTES,
 ];

@@ -10,6 +10,7 @@ import { createRecurringService } from './recurringService';
 import { createServerService } from './serverService';
 import { createSessionService } from './sessionService';
 import { createSyncService } from './syncService';
+import { createTaxService } from './taxService';
 
 // A factory receives `adapters`, `store`, `i18n` and every service listed above it.
 const SERVICE_FACTORIES = {
@@ -25,6 +26,7 @@ const SERVICE_FACTORIES = {
   failedEntries: createFailedEntryService,
   houses: createHouseService,
   recurring: createRecurringService,
+  tax: createTaxService,
 };
 
 export const createServices = (dependencies) => {

@@ -16,7 +16,7 @@ const TILES = [
 ];
 
 /** `reportSoFar` is given for the current year only. */
-const YearTotals = ({ report, reportSoFar, onOpenLines }) => {
+const YearTotals = ({ report, reportSoFar, onOpenLines, onExplainTax }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
 
@@ -29,7 +29,7 @@ const YearTotals = ({ report, reportSoFar, onOpenLines }) => {
           amount={report[figure]}
           amountSoFar={reportSoFar?.[figure]}
           testID={`total-${figure}`}
-          onPress={() => onOpenLines({ kind })}
+          onPress={() => (figure === 'taxDue' ? onExplainTax() : onOpenLines({ kind }))}
           {...tileProps}
         >
           {figure === 'taxDue' && report.taxable < 0 && (

@@ -1,6 +1,7 @@
 import SettingsScreen from '../../screens/account/SettingsScreen';
 import FinancesScreen from '../../screens/finances/FinancesScreen';
 import HousesScreen from '../../screens/houses/HousesScreen';
+import TaxScreen from '../../screens/tax/TaxScreen';
 import TabNavigator from '../TabNavigator';
 
 const MAIN_TABS = [
@@ -19,6 +20,7 @@ const MAIN_TABS = [
     titleKey: 'finances.title',
     icon: 'bar-chart',
   },
+  { name: 'Tax', component: TaxScreen, path: 'tax', titleKey: 'tax.title', icon: 'calculator' },
   {
     name: 'Settings',
     component: SettingsScreen,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getYear } from '../../../domain/days';
+import { hasFigures } from '../../../domain/tax/explanation';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import EmptyState from '../../components/common/EmptyState';
@@ -13,6 +14,8 @@ import MonthList from '../../components/finances/MonthList';
 import MonthlyChart from '../../components/finances/MonthlyChart';
 import YearPicker from '../../components/finances/YearPicker';
 import YearTotals from '../../components/finances/YearTotals';
+import TaxExplanation from '../../components/tax/TaxExplanation';
+import YearTaxNotes from '../../components/tax/YearTaxNotes';
 import { useToday, useYearReport } from '../../hooks/useBooks';
 import { useHouseOptions } from '../../hooks/useOptions';
 
@@ -30,7 +33,6 @@ const FinancesScreen = ({ navigation, route }) => {
     houseId,
     throughDay: isCurrentYear ? today : undefined,
   });
-  const hasFigures = report.income + report.expenses + report.depreciation > 0;
   const openLines = (filters) => navigation.navigate('ReportLines', { year, houseId, ...filters });
 
   if (houseOptions.length === 0) {
@@ -61,18 +63,22 @@ const FinancesScreen = ({ navigation, route }) => {
         report={report}
         reportSoFar={isCurrentYear ? reportSoFar : undefined}
         onOpenLines={openLines}
+        onExplainTax={() => navigation.navigate('TaxExplanation', { year, houseId })}
       />
-      {isCurrentYear && hasFigures && (
+      {isCurrentYear && hasFigures(report) && (
         <AppText variant="meta" color="secondary">
           {t('finances.wholeYearNote')}
         </AppText>
       )}
       {Boolean(houseId) && <Banner message={t('finances.oneHouseNote')} />}
+      <YearTaxNotes year={year} report={report} />
 
-      {hasFigures ? (
+      {hasFigures(report) ? (
         <>
           <SectionTitle title={t('finances.chartTitle')} />
           <MonthlyChart months={report.months} />
+          <SectionTitle title={t('explanation.title')} />
+          <TaxExplanation year={year} report={report} />
           <CategoryList
             title={t('finances.byCategory')}
             totals={report.expensesByCategory}

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-import { getMonth } from '../../../domain/days';
 import { sumAmounts } from '../../../domain/money';
+import { filterLines } from '../../../domain/report/filterLines';
 import { listYearLines } from '../../../domain/report/yearLines';
 import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
@@ -13,6 +14,7 @@ import { ICON_BY_CATEGORY } from '../../components/records/categoryIcons';
 import { useBooks, useRecord } from '../../hooks/useBooks';
 import { useFormat } from '../../hooks/useFormat';
 import { openRecord } from '../../navigation/recordLinks';
+import { selectAttachmentOwnerIds } from '../../store/booksSelectors';
 
 const LINE_KINDS = {
   income: { textKey: 'figures.income', icon: 'trending-up-outline' },
@@ -23,29 +25,37 @@ const LINE_KINDS = {
 const getTextKey = ({ kind, category }) =>
   category ? `categories.${category}` : (LINE_KINDS[kind]?.textKey ?? 'figures.net');
 
-const matchesFilters = (line, { kind, category, month }) => {
-  if (month && getMonth(line.date) !== month) return false;
-  if (category) return line.category === category;
-  return kind ? line.kind === kind : line.kind !== 'nonDeductible';
-};
-
 /** The rows behind a total. With no `kind` and no `category`, the total is the net result. */
 const ReportLinesScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatMonth } = useFormat();
   const books = useBooks();
   const house = useRecord('houses', params.houseId);
+  const attachmentOwnerIds = useSelector(selectAttachmentOwnerIds);
   const lines = useMemo(
-    () => listYearLines(books, params).filter((line) => matchesFilters(line, params)),
-    [books, params],
+    () => filterLines(listYearLines(books, params), params, attachmentOwnerIds),
+    [books, params, attachmentOwnerIds],
   );
   const isNetResult = !params.kind && !params.category;
   const getAmount = (line) => (isNetResult && line.kind !== 'income' ? -line.amount : line.amount);
   const period = params.month ? formatMonth(params.month) : params.year;
+  const labelParts = [
+    t(getTextKey(params)),
+    params.letting &&
+      t(params.letting === 'short' ? 'explanation.shortLetting' : 'explanation.longLetting'),
+    params.receipt === 'missing' && t('expenses.noReceipt'),
+    period,
+    house?.name,
+  ];
 
   const openLine = ({ collection, recordId }) => {
     const record = books[collection]?.find(({ id }) => id === recordId);
-    if (record) openRecord(navigation, collection, record);
+    // The declining balance pool has no record of its own, so its line refers to the house.
+    if (collection === 'houses') {
+      navigation.navigate('HouseDetail', { houseId: recordId, screen: 'Depreciation' });
+    } else if (record) {
+      openRecord(navigation, collection, record);
+    }
   };
 
   const renderLine = (line) => (
@@ -62,7 +72,7 @@ const ReportLinesScreen = ({ navigation, route: { params } }) => {
     <Card>
       <Figure
         variant="figure"
-        label={[t(getTextKey(params)), period, house?.name].filter(Boolean).join(' · ')}
+        label={labelParts.filter(Boolean).join(' · ')}
         amount={sumAmounts(lines, getAmount)}
         testID="lines-total"
       />

@@ -13,6 +13,7 @@ import Screen from '../../components/common/Screen';
 import SectionTitle from '../../components/common/SectionTitle';
 import HouseCard from '../../components/houses/HouseCard';
 import YearSummaryCard from '../../components/houses/YearSummaryCard';
+import FilingReminder from '../../components/tax/FilingReminder';
 import { selectHouses, selectProfile } from '../../store/booksSelectors';
 import { RAISED } from '../../theme/tokens';
 
@@ -61,6 +62,7 @@ const HousesScreen = ({ navigation }) => {
       }}
     >
       <YearSummaryCard />
+      <FilingReminder />
 
       <SectionTitle title={t('houses.listTitle')}>
         <Button variant="text" disabled={isAtLimit} {...addHouse} />

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { saveForm } from './recordSteps.js';
 
 const LABEL_BY_USE = {
@@ -20,4 +22,18 @@ export const addHouseWithTaxSettings = async (app, { name, ...taxSettings }) => 
   await app.fillFields({ Name: name, Address: `${name}, Oslo` });
   await fillTaxSettings(app, taxSettings);
   await saveForm(app);
+};
+
+/** Starts on any main tab, and opens the Tax tab's row with `title` for `year`. */
+export const openTaxScreen = async (app, { year, title }) => {
+  await app.openTab('Tax');
+  await app.selectOption('Year', String(year));
+  await app.getRow(title).click();
+};
+
+/** Starts on any main tab, and ends on Submit to tax portal once the portal has accepted. */
+export const submitTaxReturn = async (app, { year }) => {
+  await openTaxScreen(app, { year, title: 'Submit to tax portal' });
+  await app.tapButton('Submit');
+  await expect(app.getFigure('submission-status')).toContainText('Accepted');
 };
