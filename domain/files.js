@@ -1,3 +1,4 @@
+export const BYTES_PER_MEGABYTE = 1024 ** 2;
 export const STORAGE_QUOTA_BYTES = 2 * 1024 ** 3;
 
 // As base64 this is 960,000 characters, which fits Firestore's 1 MiB document limit.
@@ -16,3 +17,5 @@ export const createChunkId = (fileKey, index) => `${fileKey}_${index}`;
 
 export const getChunkBytes = (bytes, index) =>
   bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+
+export const sumFileSizes = (files) => files.reduce((total, file) => total + file.sizeBytes, 0);

@@ -2,6 +2,7 @@
 import BigNumber from 'bignumber.js';
 
 import { getDayOfMonth, getMonthNumber, getOsloDay, getOsloTime, getYear } from './days.js';
+import { BYTES_PER_MEGABYTE } from './files.js';
 import { assertAmount, ORE_PER_KRONE } from './money.js';
 
 export const LANGUAGES = ['nb', 'en'];
@@ -50,6 +51,12 @@ export const formatDecimal = (number, language) =>
 /** "18.5%" for percent = 18.5 */
 export const formatPercent = (percent, language) =>
   `${formatDecimal(percent, language)}${language === 'nb' ? NO_BREAK_SPACE : ''}%`;
+
+/** "12.5 MB". It rounds up, so that a small file is not shown as 0. */
+export const formatFileSize = (sizeBytes, language) => {
+  const megabytes = Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10;
+  return `${formatDecimal(megabytes, language)}${NO_BREAK_SPACE}MB`;
+};
 
 /** "January" for monthNumber = 1 */
 export const getMonthName = (monthNumber, language) => MONTH_NAMES[language][monthNumber - 1];

@@ -5,6 +5,7 @@ import { createFileFunctions } from './files/fileFunctions.js';
 import { createHouseFunctions } from './houses/houseFunctions.js';
 import { createProfileFunctions } from './profiles/profileFunctions.js';
 import { createRecurringFunctions } from './recurring/recurringFunctions.js';
+import { createRestoreFunctions } from './restore/restoreFunctions.js';
 import { createSignInFunctions } from './signIn/signInFunctions.js';
 import { createTaxFunctions } from './tax/taxFunctions.js';
 
@@ -13,6 +14,7 @@ const AREA_FACTORIES = [
   createProfileFunctions,
   createHouseFunctions,
   createDeletionFunctions,
+  createRestoreFunctions,
   createRecurringFunctions,
   createPaperSigningFunctions,
   createFileFunctions,

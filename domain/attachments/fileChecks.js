@@ -10,7 +10,7 @@ export const PDF_MIME = 'application/pdf';
 const PDF_EXTENSION = /\.pdf$/i;
 const IMAGE_EXTENSION = /\.(jpe?g|jfif|png|hei[cf]|webp|gif|bmp|avif)$/i;
 const IMAGE_MIME = /^image\/(jpeg|png|heif|webp|gif|bmp|avif)$/;
-const EXTENSION_BY_MIME = { [PDF_MIME]: '.pdf', 'image/jpeg': '.jpg', 'image/png': '.png' };
+export const EXTENSION_BY_MIME = { [PDF_MIME]: '.pdf', 'image/jpeg': '.jpg', 'image/png': '.png' };
 
 // Web shops often send a byte order mark or a blank line before a PDF, and PDF readers accept it.
 const PADDING_BYTES = [0xef, 0xbb, 0xbf, 0x09, 0x0a, 0x0d, 0x20];

@@ -20,7 +20,7 @@ export const createHouse = ({ db, clock }, userId, { id, ...fields }) =>
     scope.transaction.create(house.ref, {
       ...fields,
       profileId: deriveId('profile', userId),
-      createdAt: clock.now().toISOString(),
+      createdAt: fields.createdAt ?? clock.now().toISOString(),
       ...createInitialMetadata(userId),
     });
   });

@@ -7,8 +7,9 @@ import { useUnloadWarning } from './useUnloadWarning';
 /**
  * While `hasChanges`, asks before the screen or the page closes, unless `isClosingRef` is set.
  * Returns `confirmDiscard()`, which asks the same question for an action inside the screen.
+ * The optional `dialogTexts` replace the question's default texts.
  */
-export const useDiscardWarning = (hasChanges, isClosingRef) => {
+export const useDiscardWarning = (hasChanges, isClosingRef, dialogTexts) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useDialog();
@@ -21,6 +22,7 @@ export const useDiscardWarning = (hasChanges, isClosingRef) => {
       label: t('common.discard'),
       variant: 'danger',
       cancelLabel: t('common.keepEditing'),
+      ...dialogTexts,
     });
 
   useUnloadWarning(hasChanges);

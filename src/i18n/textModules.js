@@ -1,5 +1,6 @@
 import * as account from './texts/account';
 import * as attachments from './texts/attachments';
+import * as backup from './texts/backup';
 import * as common from './texts/common';
 import * as contracts from './texts/contracts';
 import * as contractTerms from './texts/contractTerms';
@@ -19,6 +20,7 @@ import * as taxSubmissions from './texts/taxSubmissions';
 export const TEXT_MODULES = Object.values({
   account,
   attachments,
+  backup,
   common,
   contracts,
   contractTerms,

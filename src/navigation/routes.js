@@ -1,6 +1,7 @@
 // A route is { name, component, path, titleKey, options? }. A tab also has `icon`, and a route
 // that contains a tab navigator has `tabs`.
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { BACKUP_ROUTES } from './routes/backupRoutes';
 import { CONTRACT_ROUTES } from './routes/contractRoutes';
 import { FINANCE_ROUTES } from './routes/financeRoutes';
 import { HOUSE_ROUTES } from './routes/houseRoutes';
@@ -13,6 +14,7 @@ export const SIGNED_IN_ROUTES = [
   MAIN_ROUTE,
   ...ACCOUNT_ROUTES,
   ...CONTRACT_ROUTES,
+  ...BACKUP_ROUTES,
   ...FINANCE_ROUTES,
   ...HOUSE_ROUTES,
   ...RECORD_ROUTES,

@@ -12,15 +12,15 @@ export const createAttachmentService = ({ adapters, sync, server }) => {
   const limitDownloads = pLimit(MAX_CONCURRENT_DOWNLOADS);
 
   /** Returns the bytes of a draft, or of anything with a `fileKey`, from the device if possible. */
-  const getBytes = async ({ bytes, fileKey }) => {
+  const getBytes = async ({ bytes, fileKey }, { shouldCache = true } = {}) => {
     const { files } = sync.getEngine();
     const localBytes = bytes ?? (await files.get(fileKey));
     if (localBytes) return localBytes;
 
     server.assertOnline();
     const downloadedBytes = await limitDownloads(() => mediaStore.get(fileKey));
-    // A full disk must not prevent a backup or a share.
-    await files.put(fileKey, downloadedBytes).catch(console.warn);
+    // A full disk must not prevent a share.
+    if (shouldCache) await files.put(fileKey, downloadedBytes).catch(console.warn);
     return downloadedBytes;
   };
 

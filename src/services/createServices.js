@@ -1,5 +1,6 @@
 import { createAccountService } from './accountService';
 import { createAttachmentService } from './attachmentService';
+import { createBackupService } from './backupService';
 import { createContractService } from './contractService';
 import { createDocumentService } from './documentService';
 import { createFailedEntryService } from './failedEntryService';
@@ -7,6 +8,7 @@ import { createHouseService } from './houseService';
 import { createLanguageService } from './languageService';
 import { createRecordService } from './recordService';
 import { createRecurringService } from './recurringService';
+import { createRestoreService } from './restoreService';
 import { createServerService } from './serverService';
 import { createSessionService } from './sessionService';
 import { createSyncService } from './syncService';
@@ -20,6 +22,8 @@ const SERVICE_FACTORIES = {
   session: createSessionService,
   account: createAccountService,
   attachments: createAttachmentService,
+  backups: createBackupService,
+  restores: createRestoreService,
   records: createRecordService,
   documents: createDocumentService,
   contracts: createContractService,

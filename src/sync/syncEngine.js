@@ -118,6 +118,9 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     start,
     commit: createChangeWriter({ cache, outbox, createId, discardEntries }),
     discardEntries,
+    /** Whether `{ collection, id }` has a tombstone, on the server or in the outbox. */
+    isDeleted: (reference) =>
+      Boolean(createBooksView(cache, outbox.getEntries()).getRecord(reference)?.deleted),
     /** Resolves once the books show the server's current state of `collections`. */
     refresh: (collections = SYNCED_COLLECTIONS) => Promise.all(collections.map(puller.pull)),
     /** Skips the backoff delay, for use when the connection returns. */

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { connectivity } from './connectivity';
 import { createDeviceFiles } from './deviceFiles';
 import { filePicker } from './filePicker';
+import { fileReader } from './fileReader';
 import { imageDecoder } from './imageDecoder';
 import { keyValueStore } from './keyValueStore';
 import { pdfRenderer } from './pdfRenderer';
@@ -18,6 +19,7 @@ export const createDeviceAdapters = () => ({
   deviceFiles: createDeviceFiles('attachments'),
   deviceLanguages: getLocales().map((locale) => locale.languageCode),
   filePicker,
+  fileReader,
   imageDecoder,
   keyValueStore,
   pdfRenderer,

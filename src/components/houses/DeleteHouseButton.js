@@ -11,17 +11,20 @@ const DeleteHouseButton = ({ house, form }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { houses, server } = useServices();
-  const { confirm } = useDialog();
+  const { choose } = useDialog();
 
   const deletion = useAction(async () => {
     server.assertOnline();
-    const isConfirmed = await confirm({
+    const choice = await choose({
       title: t('houses.deleteTitle', { name: house.name }),
       message: t('houses.deleteMessage'),
-      label: t('common.delete'),
-      variant: 'danger',
+      options: [
+        { value: 'backup', label: t('backup.saveFirst') },
+        { value: 'delete', label: t('common.delete'), variant: 'danger' },
+      ],
     });
-    if (!isConfirmed) return;
+    if (choice === 'backup') navigation.navigate('Backup');
+    if (choice !== 'delete') return;
     await houses.deleteHouse(house.id);
     showToast(t('common.deleted'));
     form.close(() => navigation.popToTop());

@@ -6,6 +6,7 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconBadge from '../common/IconBadge';
+import Pill from '../common/Pill';
 import SyncPill from '../sync/SyncPill';
 import HouseFigures from './HouseFigures';
 
@@ -30,6 +31,7 @@ const HouseCard = ({ house }) => {
             {house.address || t(`unitTypes.${house.unitType}`)}
           </AppText>
           <SyncPill record={house} />
+          {house.isRestoring && <Pill tone="warning" label={t('restore.incomplete')} />}
         </View>
         <Icon name="chevron-forward" size={18} color="muted" />
       </View>

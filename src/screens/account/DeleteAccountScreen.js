@@ -9,7 +9,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../utils/toast';
 
-const DeleteAccountScreen = () => {
+const DeleteAccountScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { account, server } = useServices();
   const { confirm } = useDialog();
@@ -31,6 +31,12 @@ const DeleteAccountScreen = () => {
     <Screen>
       <Banner tone="warning" message={t('deleteAccount.warning')} />
       <AppText color="secondary">{t('deleteAccount.advice')}</AppText>
+      <Button
+        icon="archive-outline"
+        label={t('backup.saveFirst')}
+        disabled={deletion.isRunning}
+        onPress={() => navigation.navigate('Backup')}
+      />
       <Button
         variant="danger"
         icon="trash-outline"

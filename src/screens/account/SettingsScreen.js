@@ -49,6 +49,18 @@ const SettingsScreen = ({ navigation }) => {
         subtitle={syncSummary?.text ?? t('sync.doneTitle')}
         onPress={() => navigation.navigate('SyncStatus')}
       />
+      <ListRow
+        icon="archive-outline"
+        title={t('backup.title')}
+        subtitle={t('backup.subtitle')}
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ListRow
+        icon="refresh-outline"
+        title={t('restore.title')}
+        subtitle={t('restore.subtitle')}
+        onPress={() => navigation.navigate('Restore')}
+      />
 
       <SectionTitle title={t('settings.account')} />
       <SignOutButton />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getYear } from '../../../domain/days';
 import { hasFigures } from '../../../domain/tax/explanation';
+import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import EmptyState from '../../components/common/EmptyState';
@@ -50,6 +51,7 @@ const FinancesScreen = ({ navigation, route }) => {
 
   return (
     <Screen>
+      <IncompleteRestoreBanner />
       <Row isSpread>
         <YearPicker year={year} onChange={(newYear) => navigation.setParams({ year: newYear })} />
         <SelectChip

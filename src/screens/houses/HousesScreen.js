@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { MAX_HOUSES } from '../../../domain/schemas/house';
+import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import AppText from '../../components/common/AppText';
 import Band from '../../components/common/Band';
 import Button from '../../components/common/Button';
@@ -63,6 +64,7 @@ const HousesScreen = ({ navigation }) => {
     >
       <YearSummaryCard />
       <FilingReminder />
+      <IncompleteRestoreBanner />
 
       <SectionTitle title={t('houses.listTitle')}>
         <Button variant="text" disabled={isAtLimit} {...addHouse} />
