@@ -7,6 +7,7 @@ import { createProfileFunctions } from './profiles/profileFunctions.js';
 import { createRecurringFunctions } from './recurring/recurringFunctions.js';
 import { createRestoreFunctions } from './restore/restoreFunctions.js';
 import { createSignInFunctions } from './signIn/signInFunctions.js';
+import { createSigningFunctions } from './signing/signingFunctions.js';
 import { createTaxFunctions } from './tax/taxFunctions.js';
 
 const AREA_FACTORIES = [
@@ -17,6 +18,7 @@ const AREA_FACTORIES = [
   createRestoreFunctions,
   createRecurringFunctions,
   createPaperSigningFunctions,
+  createSigningFunctions,
   createFileFunctions,
   createCascadeFunctions,
   createTaxFunctions,

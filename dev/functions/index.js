@@ -1,6 +1,7 @@
 import { createFunctions } from '../../functions/createFunctions.js';
 import { FUNCTIONS_URL } from '../environment.js';
 import { auth, db } from '../firebaseAdmin.js';
+import { eidSigning } from '../standIns/eid/adapter.js';
 import { mailboxMail } from '../standIns/mailbox/adapter.js';
 import { standInTaxPortal } from '../standIns/taxPortal/adapter.js';
 
@@ -9,6 +10,7 @@ export const devAdapters = {
   auth,
   clock: { now: () => new Date() },
   mail: mailboxMail,
+  signing: eidSigning,
   taxPortal: standInTaxPortal,
   getPublicUrl: () => FUNCTIONS_URL,
 };

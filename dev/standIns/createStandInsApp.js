@@ -1,5 +1,6 @@
 import express from 'express';
 
+import { createEidRouter } from './eid/router.js';
 import { createMailboxRouter } from './mailbox/router.js';
 import { createTaxPortalRouter } from './taxPortal/router.js';
 
@@ -10,6 +11,7 @@ const MAX_BODY_SIZE = '50mb';
 export const createStandInsApp = () =>
   express()
     .use(express.json({ limit: MAX_BODY_SIZE }), express.urlencoded({ extended: false }))
+    .use('/eid', createEidRouter())
     .use('/mailbox', createMailboxRouter())
     .use('/tax-portal', createTaxPortalRouter())
     .get('/', (request, response) => response.redirect('/mailbox'));

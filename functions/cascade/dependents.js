@@ -11,6 +11,7 @@ export const DEPENDENTS_BY_COLLECTION = {
     { collection: 'tenancyChanges', field: 'contractId' },
     { collection: 'payments', field: 'contractId' },
     { collection: 'signatures', field: 'contractId' },
+    { collection: 'signingOrders', field: 'contractId' },
   ],
 };
 

@@ -145,7 +145,7 @@ const CLOSED_COLLECTIONS = [
   'signInCodes',
   'rateLimits',
   'deletions',
-  'signingLinks',
+  'signingOrders',
   `houses/${HOUSE_ID}/notes`,
 ];
 

@@ -4,7 +4,7 @@ import { getHomeLabel, listLeaseSections } from './sections.js';
 import { LEASE_TEXTS_EN } from './textsEn.js';
 import { LEASE_TEXTS_NB } from './textsNb.js';
 
-const TEXTS_BY_LANGUAGE = { nb: LEASE_TEXTS_NB, en: LEASE_TEXTS_EN };
+export const LEASE_TEXTS_BY_LANGUAGE = { nb: LEASE_TEXTS_NB, en: LEASE_TEXTS_EN };
 
 const createNumberedSection = ({ heading, blocks: [firstBlock, ...otherBlocks] }, index) => [
   createGroup([createHeading(`${index + 1}. ${heading}`), firstBlock]),
@@ -26,7 +26,7 @@ const createPhotoAppendix = (photos, { heading, formatCaption }) => {
  */
 export const createLease = ({ contract, house, landlord, photos = [] }) => {
   const terms = getContractTerms(contract);
-  const texts = TEXTS_BY_LANGUAGE[terms.language];
+  const texts = LEASE_TEXTS_BY_LANGUAGE[terms.language];
   const sections = listLeaseSections({ texts, contract, terms, house, landlord, photos });
   return {
     title: texts.title,
@@ -39,7 +39,7 @@ export const createLease = ({ contract, house, landlord, photos = [] }) => {
   };
 };
 
-export const getLeaseFileName = (contract) => {
-  const texts = TEXTS_BY_LANGUAGE[getContractTerms(contract).language];
-  return `${texts.fileName}-${contract.startDate}.pdf`;
+export const getLeaseFileName = (contract, { isSigned = false } = {}) => {
+  const texts = LEASE_TEXTS_BY_LANGUAGE[getContractTerms(contract).language];
+  return `${isSigned ? texts.signedFileName : texts.fileName}-${contract.startDate}.pdf`;
 };

@@ -1,6 +1,7 @@
 export const LEASE_TEXTS_EN = {
   title: 'Residential lease',
   fileName: 'Lease',
+  signedFileName: 'Signed-lease',
   landlord: 'Landlord',
   tenant: 'Tenant',
   parties: { heading: 'The parties' },
@@ -132,6 +133,18 @@ export const LEASE_TEXTS_EN = {
     formatAgreement: (home) =>
       `The parties have read and accept this lease of ${home}. Each receives a copy. The lease is signed below or with electronic ID. Electronic signatures are recorded on a separate page at the end.`,
     dateLabel: 'Place and date',
+  },
+  signatureRecord: {
+    title: 'Signature record',
+    introduction: 'Both parties have signed the preceding pages with electronic ID.',
+    name: 'Name in the lease',
+    verifiedName: 'Name verified by e-ID',
+    signedAt: 'Signed',
+    timeZone: 'Norwegian time',
+    documentHeading: 'The signed document',
+    orderId: 'Order at the e-ID provider',
+    formatVerification: (sizeBytes) =>
+      `The first ${sizeBytes} bytes of this file are the document exactly as it was signed, and have the SHA-256 above. Leiebok added this page afterwards.`,
   },
   appendix: {
     heading: 'Appendix: Photos of the home',

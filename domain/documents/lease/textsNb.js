@@ -1,6 +1,7 @@
 export const LEASE_TEXTS_NB = {
   title: 'Leiekontrakt for bolig',
   fileName: 'Leiekontrakt',
+  signedFileName: 'Signert-leiekontrakt',
   landlord: 'Utleier',
   tenant: 'Leier',
   parties: { heading: 'Partene' },
@@ -129,6 +130,18 @@ export const LEASE_TEXTS_NB = {
     formatAgreement: (home) =>
       `Partene har lest og godtar denne leiekontrakten for ${home}. De får hvert sitt eksemplar. Kontrakten signeres nedenfor eller med elektronisk ID. Ved elektronisk signering står signaturene på en egen side bakerst.`,
     dateLabel: 'Sted og dato',
+  },
+  signatureRecord: {
+    title: 'Signaturbevis',
+    introduction: 'Begge parter har signert de foregående sidene med elektronisk ID.',
+    name: 'Navn i kontrakten',
+    verifiedName: 'Navn bekreftet med e-ID',
+    signedAt: 'Signert',
+    timeZone: 'norsk tid',
+    documentHeading: 'Det signerte dokumentet',
+    orderId: 'Ordre hos e-ID-leverandøren',
+    formatVerification: (sizeBytes) =>
+      `De første ${sizeBytes} bytene i denne filen er dokumentet nøyaktig slik det ble signert, og har SHA-256-verdien ovenfor. Leiebok har lagt til denne siden etterpå.`,
   },
   appendix: {
     heading: 'Vedlegg: Bilder av boligen',

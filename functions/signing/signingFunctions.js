@@ -1,0 +1,86 @@
+import { onRequest } from 'firebase-functions/v2/https';
+import { z } from 'zod/v3';
+
+import { FUNCTIONS_REGION } from '../../domain/endpoints.js';
+import { AppError } from '../../domain/errors.js';
+import { idField } from '../../domain/schemas/fields.js';
+import { defineSchedule } from '../common/defineBackgroundFunctions.js';
+import { defineCallable } from '../common/defineCallable.js';
+import { isLiveRecord } from '../common/records.js';
+import { fileKeyField } from '../files/fileFunctions.js';
+import { createSigningOrder } from './createSigningOrder.js';
+import { cancelContract } from './endSigning.js';
+import { handlePageRequest } from './page/handlePageRequest.js';
+import { refreshSigning } from './refreshSigning.js';
+import { retrySignedCopies } from './signedCopies.js';
+import { resendLink } from './signingLinks.js';
+import { getOrdersCollection, readSigningRecords } from './signingRecords.js';
+
+// One request can hold several copies of a 10 MB PDF, and waits for the provider and for mail.
+const RUNTIME_OPTIONS = { memory: '1GiB', concurrency: 8, timeoutSeconds: 120 };
+
+const contractIdSchema = z.object({ contractId: idField });
+const orderSchema = contractIdSchema.extend({
+  revision: z.number().int(),
+  photoIds: z.array(idField),
+  pdfKey: fileKeyField,
+});
+
+const getSigningStatus = async (adapters, contractKey) => {
+  await refreshSigning(adapters, contractKey);
+  const { contract, order } = await readSigningRecords(adapters.db, contractKey);
+  if (!order) throw new AppError('notAwaitingSignatures');
+  return {
+    status: contract.status,
+    landlordUrl: order.landlordUrl,
+    link: order.linkSentAt ? { sentAt: order.linkSentAt, expiresAt: order.linkExpiresAt } : null,
+    isSignedCopyQueued: Boolean(order.signedCopyQueuedAt),
+  };
+};
+
+// The request only names a contract to refresh, and an unknown one gets the same response.
+const handleCallback = async (adapters, request, response) => {
+  const contractId = contractIdSchema.safeParse(request.query).data?.contractId;
+  const order = contractId && (await getOrdersCollection(adapters.db).doc(contractId).get());
+  try {
+    if (order && isLiveRecord(order)) await refreshSigning(adapters, order.data());
+    response.sendStatus(204);
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    response.sendStatus(503);
+  }
+};
+
+export const createSigningFunctions = (adapters) => {
+  const defineContractCallable = (handleCall) =>
+    defineCallable({ schema: contractIdSchema, ...RUNTIME_OPTIONS }, ({ input, userId }) =>
+      handleCall(adapters, { authUserId: userId, contractId: input.contractId }),
+    );
+
+  const defineHttpFunction = (handleRequest) =>
+    onRequest({ region: FUNCTIONS_REGION, ...RUNTIME_OPTIONS }, (request, response) =>
+      handleRequest(adapters, request, response),
+    );
+
+  return {
+    getSigningSetup: defineCallable({}, () => ({ isSetUp: Boolean(adapters.signing) })),
+
+    createSigningOrder: defineCallable(
+      { schema: orderSchema, ...RUNTIME_OPTIONS },
+      ({ input, userId, request }) =>
+        createSigningOrder(adapters, {
+          ...input,
+          authUserId: userId,
+          landlordEmail: request.auth.token.email,
+        }),
+    ),
+    getSigningStatus: defineContractCallable(getSigningStatus),
+    resendLink: defineContractCallable(resendLink),
+    cancelContract: defineContractCallable(cancelContract),
+
+    signingCallback: defineHttpFunction(handleCallback),
+    signingPage: defineHttpFunction(handlePageRequest),
+
+    retrySignedCopies: defineSchedule('every 60 minutes', () => retrySignedCopies(adapters)),
+  };
+};
