@@ -8,6 +8,7 @@ runCommand(async () => {
   console.log(`Backend ready. Press Ctrl-C to stop it.
   Ports    Auth ${PORTS.auth}, Firestore ${PORTS.firestore}, Functions ${PORTS.functions}
   Mailbox  ${STAND_INS_URL}/mailbox
+  e-ID     ${STAND_INS_URL}/eid
   Portal   ${STAND_INS_URL}/tax-portal
   Log      ${EMULATOR_LOG_PATH}`);
   await waitForShutdown();

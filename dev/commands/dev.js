@@ -27,7 +27,8 @@ const printInstructionsWhenReady = async () => {
 Leiebok is ready. Press Ctrl-C to stop it; its data is then discarded.
   App      ${APP_URL}
   Sign in  ${SAMPLE_EMAIL} has sample books; any other address starts empty
-  Mailbox  ${STAND_INS_URL}/mailbox shows the sign-in code
+  Mailbox  ${STAND_INS_URL}/mailbox shows the sign-in code and the tenant's link
+  e-ID     ${STAND_INS_URL}/eid makes signing slow or failing
   Portal   ${STAND_INS_URL}/tax-portal sets how the tax portal answers
   Log      ${EMULATOR_LOG_PATH}
 `);

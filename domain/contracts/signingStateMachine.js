@@ -19,6 +19,10 @@ export const CONTRACT_STATUSES = Object.keys(ACTIONS_BY_STATUS);
 
 export const isAwaitingSignatures = (status) => OPEN_ORDER_STATUSES.includes(status);
 
+/** Whether the party that `signature` belongs to can still sign or decline. */
+export const isAwaitingParty = (contract, signature) =>
+  isAwaitingSignatures(contract.status) && signature.state === 'pending';
+
 export const listContractActions = ({ status, signingMethod }) =>
   status === 'signed' && signingMethod === 'paper'
     ? ['undoPaperSigning']

@@ -7,6 +7,7 @@ import { refreshSigning } from './refreshSigning.js';
 import { notifyLandlord, notifyTenantOfCancellation } from './signingMails.js';
 import {
   hasAllSignatures,
+  isAwaitingTenant,
   runSigningTransaction,
   updateContract,
   updateSignature,
@@ -29,10 +30,6 @@ export const cancelContract = async (adapters, contractKey) => {
   await cancelProviderOrder(adapters, records.order.orderId);
   if (records.order.linkSentAt) await notifyTenantOfCancellation(adapters, records);
 };
-
-/** Whether the tenant can still sign or decline. */
-export const isAwaitingTenant = ({ contract, signatures }) =>
-  isContractActionAllowed(contract, 'decline') && signatures.tenant.state === 'pending';
 
 /** Returns `records`, or null if the tenant can no longer decline. */
 const markRejected = (scope, records) => {

@@ -29,5 +29,7 @@ export const retrySignedCopies = async (adapters) => {
     .where('signedCopyQueuedAt', '<', subMinutes(now, FIRST_RETRY_MINUTES));
   // Each mail holds a PDF of up to 10 MB in memory.
   const runExclusively = pLimit(1);
-  await processMatches(queuedOrders, (order) => runExclusively(mailSignedCopy, adapters, order.data()));
+  await processMatches(queuedOrders, (order) =>
+    runExclusively(mailSignedCopy, adapters, order.data()),
+  );
 };

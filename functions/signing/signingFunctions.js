@@ -13,7 +13,7 @@ import { cancelContract } from './endSigning.js';
 import { handlePageRequest } from './page/handlePageRequest.js';
 import { refreshSigning } from './refreshSigning.js';
 import { retrySignedCopies } from './signedCopies.js';
-import { resendLink } from './signingLinks.js';
+import { describeLink, resendLink } from './signingLinks.js';
 import { getOrdersCollection, readSigningRecords } from './signingRecords.js';
 
 // One request can hold several copies of a 10 MB PDF, and waits for the provider and for mail.
@@ -28,12 +28,11 @@ const orderSchema = contractIdSchema.extend({
 
 const getSigningStatus = async (adapters, contractKey) => {
   await refreshSigning(adapters, contractKey);
-  const { contract, order } = await readSigningRecords(adapters.db, contractKey);
+  const { order } = await readSigningRecords(adapters.db, contractKey);
   if (!order) throw new AppError('notAwaitingSignatures');
   return {
-    status: contract.status,
     landlordUrl: order.landlordUrl,
-    link: order.linkSentAt ? { sentAt: order.linkSentAt, expiresAt: order.linkExpiresAt } : null,
+    link: describeLink(order, adapters.clock),
     isSignedCopyQueued: Boolean(order.signedCopyQueuedAt),
   };
 };

@@ -28,6 +28,18 @@ const createResendLimit = (contractId) => ({
   windowMinutes: 60,
 });
 
+const isLinkExpired = (order, clock) => new Date(order.linkExpiresAt) <= clock.now();
+
+/** Returns null if the mail server has accepted no link for `order`. */
+export const describeLink = (order, clock) =>
+  order.linkSentAt
+    ? {
+        sentAt: order.linkSentAt,
+        expiresAt: order.linkExpiresAt,
+        isExpired: isLinkExpired(order, clock),
+      }
+    : null;
+
 /** Mails a new link. Earlier links end only once the mail server has accepted it. */
 export const mailNewLink = async (adapters, { contract, order }) => {
   const { db, clock } = adapters;
@@ -62,7 +74,7 @@ export const resendLink = async (adapters, contractKey) => {
 export const findRecordsByToken = async ({ db, clock }, token) => {
   const query = getOrdersCollection(db).where('linkHashes', 'array-contains', computeSha256(token));
   const order = (await query.limit(1).get()).docs[0]?.data();
-  if (!order || new Date(order.linkExpiresAt) <= clock.now()) return null;
+  if (!order || isLinkExpired(order, clock)) return null;
   try {
     const records = await readSigningRecords(db, order);
     return records.contract.status === 'cancelled' ? null : records;

@@ -31,7 +31,7 @@ export const createLinkMail = (records, { url, expiresAt }) =>
   });
 
 export const createSignedCopyMail = (records, pdfBytes) => {
-  const filename = getLeaseFileName(records.contract, { isSigned: true });
+  const filename = getLeaseFileName(records.contract);
   return {
     ...createTenantMail(records, getTexts(records).formatSignedCopy),
     attachments: [{ filename, contentType: PDF_MIME, content: pdfBytes }],

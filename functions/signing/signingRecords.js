@@ -1,6 +1,6 @@
 // A contract that was sent has one `signingOrders` document, which no client can read, and one
 // `signatures` document per party. A contract key is `{ authUserId, contractId }`; an order is one.
-import { PARTIES } from '../../domain/contracts/signingStateMachine.js';
+import { isAwaitingParty, PARTIES } from '../../domain/contracts/signingStateMachine.js';
 import { deriveId } from '../../domain/ids.js';
 import { loadOwnedRecord } from '../common/records.js';
 import { runUserTransaction } from '../common/runUserTransaction.js';
@@ -36,6 +36,9 @@ export const readSigningRecords = (db, contractKey) =>
 
 export const hasAllSignatures = (signatures) =>
   PARTIES.every((party) => signatures[party]?.state === 'signed');
+
+export const isAwaitingTenant = ({ contract, signatures }) =>
+  isAwaitingParty(contract, signatures.tenant);
 
 export const updateContract = ({ db, transaction }, contract, fields) =>
   transaction.update(db.collection('contracts').doc(contract.id), {

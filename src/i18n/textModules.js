@@ -9,6 +9,7 @@ import * as expenses from './texts/expenses';
 import * as finances from './texts/finances';
 import * as houses from './texts/houses';
 import * as records from './texts/records';
+import * as signing from './texts/signing';
 import * as sync from './texts/sync';
 import * as taxFiling from './texts/taxFiling';
 import * as taxRules from './texts/taxRules';
@@ -29,6 +30,7 @@ export const TEXT_MODULES = Object.values({
   finances,
   houses,
   records,
+  signing,
   sync,
   taxFiling,
   taxRules,

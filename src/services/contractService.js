@@ -1,21 +1,36 @@
-import { selectAttachmentsOf, selectRecord } from '../store/booksSelectors';
+import { createLease } from '../../domain/documents/lease/createLease';
+import { selectAttachmentsOf, selectProfile, selectRecord } from '../store/booksSelectors';
+import { selectUser } from '../store/sessionSlice';
 import { isPending } from '../sync/outbox';
 
-// A queued deletion has no fields, so any attachment of the house may be the contract's.
-const isEntryOfContract = (entry, { id, houseId }) => {
-  if (entry.collection !== 'attachments') return entry.id === id;
-  return entry.fields ? entry.fields.ownerId === id : entry.houseId === houseId && isPending(entry);
+const affectsLease = (entry, contract) => {
+  if (entry.id === contract.id || entry.fields?.ownerId === contract.id) return true;
+  // A queued deletion has no fields, so it does not say whose attachment it removes.
+  const isAttachmentDeletion = entry.collection === 'attachments' && !entry.fields;
+  const isPrintedRecord = entry.id === contract.houseId || entry.collection === 'profiles';
+  return isPending(entry) && (isAttachmentDeletion || isPrintedRecord);
 };
 
-export const createContractService = ({ store, sync, server, records }) => {
+export const createContractService = ({ store, sync, server, records, attachments, documents }) => {
   const getRecord = (collection, id) => selectRecord(store.getState(), collection, id);
 
   const listPhotos = (contract) =>
     selectAttachmentsOf(store.getState(), contract.id).filter(({ kind }) => kind === 'photo');
 
-  /** Resolves once the server has `contract` and its attachments as this device shows them. */
+  /** Resolves once the server has `contract` and all that its lease prints, as shown here. */
   const waitUntilSynced = (contract) =>
-    sync.waitUntilSynced((entry) => isEntryOfContract(entry, contract));
+    sync.waitUntilSynced((entry) => affectsLease(entry, contract));
+
+  const renderLease = async (contract, photos) => {
+    const state = store.getState();
+    const lease = createLease({
+      contract,
+      house: getRecord('houses', contract.houseId),
+      landlord: { name: selectProfile(state).name, email: selectUser(state).email },
+      photos: await Promise.all(photos.map(attachments.getBytes)),
+    });
+    return documents.renderPdf(lease);
+  };
 
   // An earlier attempt may have saved some of the edits before its call failed.
   const saveScans = async (contract, { added, removed }) => {
@@ -31,12 +46,19 @@ export const createContractService = ({ store, sync, server, records }) => {
   return {
     listPhotos,
     waitUntilSynced,
+    renderLease,
 
-    /** Returns the draft as saved, with its new revision. */
+    /** Resolves to the signed PDF, else to the PDF that was sent, else to a newly rendered one. */
+    loadLeasePdf: (contract) => {
+      const fileKey = contract.signedPdfKey ?? contract.pdfKey;
+      return fileKey
+        ? attachments.getBytes({ fileKey })
+        : renderLease(contract, listPhotos(contract));
+    },
+
     saveDraft: async (draft, photoEdits) => {
       const createdAt = draft.createdAt ?? records.getCurrentInstant();
       await records.saveRecord('contracts', { ...draft, createdAt }, photoEdits);
-      return getRecord('contracts', draft.id);
     },
 
     /** Copies the terms and the photos. Returns the id of the new draft. */

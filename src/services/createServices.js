@@ -11,6 +11,7 @@ import { createRecurringService } from './recurringService';
 import { createRestoreService } from './restoreService';
 import { createServerService } from './serverService';
 import { createSessionService } from './sessionService';
+import { createSigningService } from './signingService';
 import { createSyncService } from './syncService';
 import { createTaxService } from './taxService';
 
@@ -27,6 +28,7 @@ const SERVICE_FACTORIES = {
   records: createRecordService,
   documents: createDocumentService,
   contracts: createContractService,
+  signing: createSigningService,
   failedEntries: createFailedEntryService,
   houses: createHouseService,
   recurring: createRecurringService,

@@ -5,7 +5,7 @@ import { renderPage } from '../renderPage.js';
 import { BEHAVIORS } from './behaviors.js';
 
 const renderSigningForm = ({ party, name, token }) => `
-  <p>You sign <a href="/eid/signers/${token}/document">this document</a> as the ${party}.</p>
+  <p>You sign <a href="/eid/signers/${token}/document" target="_blank">this document</a> as the ${party}.</p>
   <form method="post">
     <p><label>Test identity <input name="verifiedName" value="${escapeHtml(name)}" required maxlength="200"></label></p>
     <button name="state" value="signed">Sign</button>

@@ -39,7 +39,7 @@ export const createLease = ({ contract, house, landlord, photos = [] }) => {
   };
 };
 
-export const getLeaseFileName = (contract, { isSigned = false } = {}) => {
+export const getLeaseFileName = (contract) => {
   const texts = LEASE_TEXTS_BY_LANGUAGE[getContractTerms(contract).language];
-  return `${isSigned ? texts.signedFileName : texts.fileName}-${contract.startDate}.pdf`;
+  return `${contract.signedPdfKey ? texts.signedFileName : texts.fileName}-${contract.startDate}.pdf`;
 };

@@ -6,9 +6,10 @@ import { getLeaseFileName } from '../../../domain/documents/lease/createLease.js
 import { AppError } from '../../../domain/errors.js';
 import { LANGUAGES } from '../../../domain/format.js';
 import { createMediaStore } from '../../files/mediaStore.js';
-import { declineContract, isAwaitingTenant } from '../endSigning.js';
+import { declineContract } from '../endSigning.js';
 import { refreshSigning } from '../refreshSigning.js';
 import { findRecordsByToken } from '../signingLinks.js';
+import { isAwaitingTenant } from '../signingRecords.js';
 import { getPageUrl, RETURN_PATH_BY_PARTY } from '../signingUrls.js';
 import { renderDeclinePage, renderLeasePage, renderMessagePage } from './renderPages.js';
 import { COMMON_HEADERS, sendPage } from './sendPage.js';
@@ -47,9 +48,8 @@ const showLease = async (context) => {
 const sendPdf = async ({ adapters, response, records: { contract } }) => {
   const { authUserId, pdfKey, signedPdfKey } = contract;
   const bytes = await createMediaStore(adapters.db, authUserId).get(signedPdfKey ?? pdfKey);
-  const isSigned = Boolean(signedPdfKey);
-  const disposition = isSigned ? 'attachment' : 'inline';
-  const fileName = getLeaseFileName(contract, { isSigned });
+  const disposition = signedPdfKey ? 'attachment' : 'inline';
+  const fileName = getLeaseFileName(contract);
   response.set('Content-Disposition', `${disposition}; filename="${fileName}"`);
   response.type(PDF_MIME).send(bytes);
 };

@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 import { isAwaitingSignatures, PARTIES } from '../../../domain/contracts/signingStateMachine.js';
 import { LEASE_TEXTS_BY_LANGUAGE } from '../../../domain/documents/lease/createLease.js';
 import { formatInstant, formatLongDay, formatMoney } from '../../../domain/format.js';
-import { isAwaitingTenant } from '../endSigning.js';
+import { isAwaitingTenant } from '../signingRecords.js';
 import {
   renderCard,
   renderDetails,

@@ -61,7 +61,8 @@ export const PAGE_TEXTS_BY_LANGUAGE = {
     },
     rejected: {
       title: 'You declined this lease',
-      message: 'It can no longer be signed. If you change your mind, ask the landlord for a new one.',
+      message:
+        'It can no longer be signed. If you change your mind, ask the landlord for a new one.',
     },
     declineQuestion: {
       title: 'Decline this lease?',

@@ -4,7 +4,7 @@ import ListRow from '../common/ListRow';
 import ContractStatusPills from './ContractStatusPills';
 
 /** Says which contract a screen is about. */
-const ContractSummary = ({ contract, onPress }) => {
+const ContractSummary = ({ contract }) => {
   const { formatMoney } = useFormat();
   const period = useContractPeriodText(contract);
 
@@ -14,7 +14,6 @@ const ContractSummary = ({ contract, onPress }) => {
       title={contract.tenantName}
       subtitle={period}
       value={formatMoney(contract.monthlyRent)}
-      onPress={onPress}
     >
       <ContractStatusPills contract={contract} />
     </ListRow>

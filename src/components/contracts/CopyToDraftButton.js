@@ -14,7 +14,7 @@ const CopyToDraftButton = ({ contract }) => {
   const copy = useAction(async () => {
     const contractId = await contracts.copyToDraft(contract);
     showToast(t('contracts.copied'));
-    navigation.replace('ContractForm', { houseId: contract.houseId, contractId });
+    navigation.popTo('ContractForm', { houseId: contract.houseId, contractId });
   });
 
   return (

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { contractSchema } from '../../../domain/schemas/contract';
 import { useServices } from '../../context/ServicesContext';
 import { getContractFormValues } from '../../forms/contractForm';
+import { useAction } from '../../hooks/useAction';
 import { useAttachmentEditor } from '../../hooks/useAttachmentEditor';
 import { useRecordId } from '../../hooks/useBooks';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -16,36 +16,36 @@ import DeleteRecordButton from '../records/DeleteRecordButton';
 import ContractFields from './ContractFields';
 import MoreTerms from './MoreTerms';
 
-/** `onSaved(draft)` is called when an action saves the draft and the form stays open. */
+/** `onSaved(contractId)` is called when an action saves the draft and the form stays open. */
 const DraftContractForm = ({ contract, houseId, onSaved }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { language } = useFormat();
-  const { contracts } = useServices();
+  const { contracts, server } = useServices();
   const id = useRecordId(contract?.id);
-  // The fields show this revision, even if another device saves a newer one.
-  const [openedContract] = useState(contract);
   const photoEditor = useAttachmentEditor({ ownerId: id, kind: 'photo' });
 
   const form = useEditorForm({
     schema: contractSchema,
-    defaultValues: getContractFormValues(openedContract, { houseId, language }),
+    defaultValues: getContractFormValues(contract, { houseId, language }),
     hasOtherChanges: photoEditor.hasChanges,
     successMessage: t('contracts.draftSaved'),
     onSave: async (fields, nextAction) => {
-      const draft = await contracts.saveDraft({ ...fields, id }, await photoEditor.getEdits());
+      await contracts.saveDraft({ ...fields, id }, await photoEditor.getEdits());
       if (!nextAction) return navigation.goBack;
       return () => {
-        onSaved(draft);
-        nextAction(draft);
+        onSaved(id);
+        nextAction();
       };
     },
   });
 
-  const saveAndRun = (action) =>
-    openedContract && !form.hasChanges ? action(openedContract) : form.submit(action);
-  const saveAndOpen = (routeName) =>
-    saveAndRun(() => navigation.navigate(routeName, { contractId: id }));
+  const saveAndRun = (action) => (contract && !form.hasChanges ? action() : form.submit(action));
+  const openScreen = (routeName) => navigation.navigate(routeName, { contractId: id });
+  const openSending = useAction(() => {
+    server.assertOnline();
+    openScreen('Signing');
+  });
 
   return (
     <FormScreen form={form} submitLabel={t('contracts.saveDraft')}>
@@ -54,9 +54,21 @@ const DraftContractForm = ({ contract, houseId, onSaved }) => {
       <MoreTerms />
       <Button
         variant="secondary"
+        icon="document-text-outline"
+        label={t('contracts.generatePdf')}
+        onPress={() => saveAndRun(() => openScreen('ContractPdf'))}
+      />
+      <Button
+        variant="secondary"
+        icon="paper-plane-outline"
+        label={t('signing.sendTitle')}
+        onPress={() => saveAndRun(openSending.run)}
+      />
+      <Button
+        variant="secondary"
         icon="create-outline"
         label={t('paperSigning.title')}
-        onPress={() => saveAndOpen('PaperSigning')}
+        onPress={() => saveAndRun(() => openScreen('PaperSigning'))}
       />
       {contract && (
         <DeleteRecordButton

@@ -6,10 +6,13 @@ import { listContractActions } from '../../../domain/contracts/signingStateMachi
 import { selectAttachmentsOf } from '../../store/booksSelectors';
 import AttachmentGrid from '../attachments/AttachmentGrid';
 import Banner from '../common/Banner';
+import Button from '../common/Button';
 import Screen from '../common/Screen';
 import SectionTitle from '../common/SectionTitle';
 import DeleteRecordButton from '../records/DeleteRecordButton';
+import DownloadSignedPdfButton from '../signing/DownloadSignedPdfButton';
 import CopyToDraftButton from './CopyToDraftButton';
+import LeasePdfButton from './LeasePdfButton';
 import LockedContractFields from './LockedContractFields';
 import UndoPaperSigningButton from './UndoPaperSigningButton';
 
@@ -36,6 +39,16 @@ const LockedContract = ({ contract }) => {
     <Screen>
       <Banner title={t('contracts.locked')} message={t(`lockReasons.${contract.status}`)} />
       <LockedContractFields contract={contract} />
+      {Boolean(contract.signedPdfKey) && <DownloadSignedPdfButton contract={contract} />}
+      {contract.signingMethod === 'eid' && (
+        <Button
+          variant={actions.includes('sign') ? 'primary' : 'secondary'}
+          icon="finger-print-outline"
+          label={t('signing.statusTitle')}
+          onPress={() => navigation.navigate('Signing', { contractId: contract.id })}
+        />
+      )}
+      <LeasePdfButton contract={contract} />
       <AttachmentSection contract={contract} kind="scan" title={t('paperSigning.scan')} />
       <AttachmentSection contract={contract} kind="photo" title={t('contracts.photos')} />
       {actions.includes('undoPaperSigning') && <UndoPaperSigningButton contract={contract} />}

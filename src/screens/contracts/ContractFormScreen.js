@@ -11,8 +11,8 @@ const ContractFormScreen = ({ navigation, route }) => {
   const [formKey, setFormKey] = useState(0);
 
   // The form stays in the stack under the next screen, so it restarts from the saved draft.
-  const reloadForm = (draft) => {
-    navigation.setParams({ contractId: draft.id });
+  const reloadForm = (savedId) => {
+    navigation.setParams({ contractId: savedId });
     setFormKey((key) => key + 1);
   };
 
