@@ -1,17 +1,15 @@
 import { buildBooks, buildContract } from '../support/books.js';
-import { createLandlord, listRecords } from '../support/emulator.js';
-import { addContract, fillContract, signOnPaper } from './support/contractSteps.js';
+import { listRecords } from '../support/emulator.js';
+import {
+  addContract,
+  fillContract,
+  signInAtContract,
+  signOnPaper,
+} from './support/contractSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { openHouse, saveForm } from './support/recordSteps.js';
 
 const IMAGE_PATH = 'assets/icon.png';
-
-const signInAtContract = async (app, contractFields) => {
-  const landlord = await createLandlord(buildBooks({ contracts: [buildContract(contractFields)] }));
-  const [{ id, houseId }] = landlord.books.contracts;
-  await app.signIn(landlord.email, `/houses/${houseId}/contract/${id}`);
-  return landlord;
-};
 
 test('check 3: a signed contract gives 120,000 of income, without the deposit', async ({
   app,

@@ -5,6 +5,7 @@ export { seedRecords } from '../../dev/seed/seedBooks.js';
 export { waitUntil } from '../../dev/waitUntil.js';
 export { callAs } from './emulator/callables.js';
 export { countDocumentsWith, listRecords, readDocument } from './emulator/documents.js';
+export { answerAtProvider, readSigningLink, setEidBehavior } from './emulator/eid.js';
 export { readMail, readSignInCode, setMailRejected } from './emulator/mailbox.js';
 export { listPortalFilings, setTaxPortalMode } from './emulator/taxPortal.js';
 export {

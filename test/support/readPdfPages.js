@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
 
 // pdfjs needs native ES modules, which Jest does not load, so it runs in a child process.
-const SCRIPT_PATH = join(__dirname, 'printPdfPages.js');
+const SCRIPT_PATH = 'test/support/printPdfPages.js';
 
 /** Returns `[{ text, textRuns: [{ text, right }], imageCount }]`. `right` is in points. */
 export const readPdfPages = (bytes) =>

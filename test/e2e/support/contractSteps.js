@@ -1,5 +1,16 @@
-// Each step starts on a house's Contracts tab. addContract and signOnPaper also end there.
+import { buildBooks, buildContract } from '../../support/books.js';
+import { createLandlord } from '../../support/emulator.js';
 import { saveForm } from './recordSteps.js';
+
+/** Creates a landlord with one contract, and signs in at its form. Returns the landlord. */
+export const signInAtContract = async (app, contractFields) => {
+  const landlord = await createLandlord(buildBooks({ contracts: [buildContract(contractFields)] }));
+  const [{ id, houseId }] = landlord.books.contracts;
+  await app.signIn(landlord.email, `/houses/${houseId}/contract/${id}`);
+  return landlord;
+};
+
+// The remaining steps start on a house's Contracts tab. addContract and signOnPaper also end there.
 
 export const fillContract = async (
   app,
