@@ -31,6 +31,9 @@ const ROUTE_CASES = [
   [`${HOUSE_PATH}/contract/${books.DRAFT_CONTRACT.id}`, 'Save draft'],
   [`${HOUSE_PATH}/contract/${books.SIGNED_CONTRACT.id}`, 'A signed contract cannot be edited.'],
   [`contracts/${books.DRAFT_CONTRACT.id}/paper-signing`, 'Date signed'],
+  [`contracts/${books.DRAFT_CONTRACT.id}/pdf`, 'Share'],
+  [`contracts/${books.SENT_CONTRACT.id}/signing`, 'Sign as landlord'],
+  [`contracts/${books.SENT_CONTRACT.id}/landlord-signing`, 'Could not open e-ID'],
 
   ['expense', 'Recurring'],
   [`expense/${books.EXPENSE.id}`, 'Delete expense'],

@@ -28,6 +28,13 @@ export const DRAFT_CONTRACT = buildContract({
   endDate: '2031-12-31',
   status: 'draft',
 });
+export const SENT_CONTRACT = buildContract({
+  tenantName: 'Per Dahl',
+  startDate: '2032-01-01',
+  endDate: null,
+  status: 'sent',
+  signingMethod: 'eid',
+});
 export const RENT_CHANGE = buildRentChange(SIGNED_CONTRACT, { date: '2027-02-01' });
 export const PAYMENT = buildPayment(SIGNED_CONTRACT);
 export const STAY = buildStay();
@@ -38,7 +45,7 @@ export const OTHER_INCOME = buildOtherIncome();
 
 export const SCREEN_BOOKS = buildBooks({
   houses: [HOUSE],
-  contracts: [SIGNED_CONTRACT, DRAFT_CONTRACT],
+  contracts: [SIGNED_CONTRACT, DRAFT_CONTRACT, SENT_CONTRACT],
   tenancyChanges: [RENT_CHANGE],
   payments: [PAYMENT],
   shortTermRentals: [STAY],
