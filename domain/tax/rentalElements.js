@@ -26,9 +26,11 @@ const listTenants = ({ lines, report }) => {
   const rentLines = lines.filter(
     (line) => line.collection === 'contracts' && (report.use === 'rental' || !line.isShort),
   );
-  const nameByContractId = new Map(rentLines.map((line) => [line.recordId, line.label]));
-  const tenants = [...nameByContractId].map(([id, name]) => ({ id, navn: name }));
-  return sortBy(tenants, 'navn', 'id');
+  // A tenant whose lease was renewed during the year is listed once.
+  const contractIdByName = new Map(
+    sortBy(rentLines, 'label', 'recordId').map((line) => [line.label, line.recordId]),
+  );
+  return [...contractIdByName].map(([name, id]) => ({ id, navn: name }));
 };
 
 const buildOrdinaryElement = (books, houseYear, year) => {

@@ -24,6 +24,9 @@ import {
 import { createServer } from './support/inProcess.js';
 import { createList, tombstoneRecord } from './support/records.js';
 
+// Several tests make the portal fail, which is logged.
+jest.mock('firebase-functions/logger');
+
 const createInput = (books, { year = 2026, formType = 'rental_attachment' } = {}) => ({
   year,
   formType,

@@ -16,6 +16,15 @@ const ROUTE_CASES = [
   ['finances', 'Monthly breakdown'],
   ['finances/2026', 'Rørlegger AS'],
 
+  ['tax', 'Tax return 2026'],
+  ['tax/2026/explanation', 'Rent that is taxed'],
+  ['tax/2026/checks', 'Nothing to look at for 2026'],
+  ['tax/2026/submit', 'Submit correction'],
+  ['tax/2026/submit?formType=tax_return_income', 'Your total'],
+  ['tax/2026/sheet', 'Letting with costs deducted'],
+  ['tax/2026/statement', 'Share'],
+  [`tax/submissions/${books.SUBMISSION.id}`, 'Changed since you filed'],
+
   ['settings', 'kari@example.com'],
   ['settings/profile', 'Tax rate (%)'],
   ['settings/sync', 'Everything is synced'],

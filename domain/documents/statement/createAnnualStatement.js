@@ -93,7 +93,7 @@ const createEntrySection = (heading, entries, { t, language }) => {
 
 const createHouseSection = ({ house, houseReport, entries }, locale) => {
   const { t, language } = locale;
-  const { use, sharePercent, exceededCeiling } = houseReport;
+  const { use, sharePercent } = houseReport;
   const listEntries = (kind) => {
     const entriesOfKind = entries.filter((entry) => entry.kind === kind);
     return kind === 'depreciation' ? mergeChargesByItem(entriesOfKind) : entriesOfKind;
@@ -109,12 +109,19 @@ const createHouseSection = ({ house, houseReport, entries }, locale) => {
       [t('statement.share'), formatPercent(sharePercent, language)],
     ]),
     createExplanationTable(explainHouseTax(houseReport, locale), locale),
-    ...(exceededCeiling ? [createParagraph(explainCeiling(exceededCeiling, locale))] : []),
     ...Object.entries(textKeyByKind).flatMap(([kind, textKey]) =>
       createEntrySection(t(textKey), listEntries(kind), locale),
     ),
   ];
 };
+
+const listCeilingNotes = (houseYears, locale) =>
+  houseYears
+    .filter(({ houseReport }) => houseReport.exceededCeiling)
+    .map(
+      ({ house, houseReport }) =>
+        `${house.name}: ${explainCeiling(houseReport.exceededCeiling, locale)}`,
+    );
 
 /** Returns a year's totals, tax and entries as a document. `locale` is `{ t, language }`. */
 export const createAnnualStatement = (books, { year, today }, locale) => {
@@ -129,6 +136,10 @@ export const createAnnualStatement = (books, { year, today }, locale) => {
     }))
     .filter(({ entries }) => entries.length > 0);
   const taxRow = explainTaxDue(report, locale);
+  const notes = [
+    ...listCeilingNotes(houseYears, locale),
+    ...listStatementNotes(books, { year, today }, locale),
+  ];
 
   return {
     title: t('statement.documentTitle', { year }),
@@ -141,7 +152,7 @@ export const createAnnualStatement = (books, { year, today }, locale) => {
         createHeading(`${t('figures.taxDue')}: ${formatMoney(taxRow.amount, language)}`),
         createParagraph(taxRow.caption),
       ]),
-      ...listStatementNotes(books, { year, today }, locale).map(createParagraph),
+      ...notes.map(createParagraph),
       ...houseYears.flatMap((houseYear) => createHouseSection(houseYear, locale)),
     ],
   };

@@ -32,6 +32,12 @@ export const en = {
     rental_attachment: 'The rent, costs and depreciation of each house.',
     tax_return_income: 'Only the profit or loss of each house, and the total.',
   },
+  sheetSections: {
+    ordinary: 'Letting with costs deducted',
+    standard: 'Letting with the standard allowance',
+    result: 'Your share of the result',
+    total: 'Your total',
+  },
   submit: {
     title: 'Submit to tax portal',
     subtitle: 'Preview the figures and send them',
@@ -102,6 +108,12 @@ export const nb = {
   formTypeHints: {
     rental_attachment: 'Leie, kostnader og avskrivning for hver bolig.',
     tax_return_income: 'Bare overskudd eller underskudd for hver bolig, og summen.',
+  },
+  sheetSections: {
+    ordinary: 'Utleie med fradrag for kostnader',
+    standard: 'Utleie etter sjablongmetoden',
+    result: 'Din andel av resultatet',
+    total: 'Sum for deg',
   },
   submit: {
     title: 'Send til Skatteetaten',

@@ -61,7 +61,7 @@ export const en = {
     expensesWithoutReceipt_one:
       '1 expense of {{amount}} has no receipt. Skatteetaten can ask to see it.',
     expensesWithoutReceipt_other:
-      '{{count}} expenses of {{amount}} in all have no receipt. Skatteetaten can ask to see them.',
+      '{{count}} expenses, {{amount}} in all, have no receipt. Skatteetaten can ask to see them.',
     overlappingLeases:
       'These leases overlap, and the rent of each is counted. If a tenant moved out early, record the last day.',
     unsignedContracts_one:

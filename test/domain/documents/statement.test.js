@@ -5,6 +5,7 @@ import { createYearCsv } from '../../../domain/documents/statement/createYearCsv
 import {
   buildBooks,
   buildContract,
+  buildDepreciationItem,
   buildEndChange,
   buildExpense,
   buildHouse,
@@ -104,6 +105,13 @@ describe('the annual statement', () => {
     expect(listTexts(buildOneFlatBooks()).filter((text) => text.includes('Sofa'))).toEqual([
       '1 Dec 2026 | Sofa | Straight line | 3,000',
     ]);
+  });
+
+  test('names a house whose depreciation is above the ceiling', () => {
+    const depreciationItems = [buildDepreciationItem({ cost: 60_000_00, lifetimeYears: 3 })];
+    expect(listTexts(buildOneFlatBooks({ depreciationItems }))).toContainEqual(
+      expect.stringMatching(/^Storgata 1: .* 20,000 kr, but the law allows at most 12,000 kr/),
+    );
   });
 
   test('says when the books differ from the filed return', () => {

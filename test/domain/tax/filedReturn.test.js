@@ -7,15 +7,12 @@ import {
   buildHouse,
   createId,
 } from '../../support/books.js';
-import { buildHouseWithUse, buildOneFlatBooks, prepareReturn } from '../../support/taxBooks.js';
-
-const buildSubmission = (fields) => ({
-  id: createId(),
-  year: 2026,
-  status: 'accepted',
-  sentAt: '2027-02-01T10:00:00.000Z',
-  ...fields,
-});
+import {
+  buildHouseWithUse,
+  buildOneFlatBooks,
+  buildSubmission,
+  prepareReturn,
+} from '../../support/taxBooks.js';
 
 describe('filing reminder', () => {
   test.each([
@@ -50,15 +47,20 @@ describe('filing reminder', () => {
     ['rejected', true],
     ['failed', true],
   ])('with the submission status %s, it is shown: %p', (status, expected) => {
-    const books = buildOneFlatBooks({ submissions: [buildSubmission({ status })] });
+    const books = buildOneFlatBooks({ submissions: [buildSubmission(buildBooks(), { status })] });
     expect(getFilingReminder(books, '2027-03-01') !== null).toBe(expected);
   });
 });
 
 test('a correction replaces the first filing of its year', () => {
-  const correction = buildSubmission({ sentAt: '2027-03-01T10:00:00.000Z' });
-  const otherYear = buildSubmission({ year: 2025, sentAt: '2027-04-01T10:00:00.000Z' });
-  expect(findFiledSubmission([correction, buildSubmission(), otherYear], 2026)).toBe(correction);
+  const correction = buildSubmission(buildBooks(), { sentAt: '2027-03-01T10:00:00.000Z' });
+  const otherYear = buildSubmission(buildBooks(), {
+    year: 2025,
+    sentAt: '2027-04-01T10:00:00.000Z',
+  });
+  expect(findFiledSubmission([correction, buildSubmission(buildBooks()), otherYear], 2026)).toBe(
+    correction,
+  );
 });
 
 describe('differences from the filed figures', () => {

@@ -115,9 +115,10 @@ describe('notes on rules that are not computed', () => {
   test.each([
     [4, []],
     [5, ['lettingAsBusiness']],
-  ])('%i leases give %j', (length, expected) => {
-    expect(listNoteCodes({ contracts: Array.from({ length }, () => buildContract()) })).toEqual(
-      expected,
+  ])('%i tenants give %j', (length, expected) => {
+    const contracts = Array.from({ length }, (_, index) =>
+      buildContract({ tenantName: `Tenant ${index}` }),
     );
+    expect(listNoteCodes({ contracts })).toEqual(expected);
   });
 });

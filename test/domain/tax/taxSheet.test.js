@@ -26,6 +26,17 @@ test("the rows have Skatteetaten's labels in the schema's order", () => {
   ]);
 });
 
+test('a tenant with a renewed lease is listed once', () => {
+  const contracts = [
+    buildContract({ endDate: '2026-06-30' }),
+    buildContract({ startDate: '2026-07-01' }),
+  ];
+  const [section] = listTaxSheetSections(prepareReturn(buildBooks({ contracts })).payload);
+  expect(section.rows.filter(({ field }) => field === 'navn')).toMatchObject([
+    { value: 'Ola Hansen' },
+  ]);
+});
+
 test('the income section lists each house and then the total', () => {
   const { payload } = prepareReturn(buildBooks({ expenses: [buildExpense()] }), {
     formType: 'tax_return_income',

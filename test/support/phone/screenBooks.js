@@ -13,6 +13,7 @@ import {
   buildRentChange,
   buildStay,
 } from '../books.js';
+import { buildOneFlatBooks, buildSubmission } from '../taxBooks.js';
 
 export const NOW = new Date('2027-03-15T11:00:00Z');
 
@@ -42,6 +43,8 @@ export const EXPENSE = buildExpense();
 export const RULE = buildRecurringRule({ startDate: '2027-03-01', lastGenerated: '2027-03-01' });
 export const DEPRECIATION_ITEM = buildDepreciationItem();
 export const OTHER_INCOME = buildOtherIncome();
+// Filed before the stay and the other income were recorded, so it needs a correction.
+export const SUBMISSION = buildSubmission(buildOneFlatBooks());
 
 export const SCREEN_BOOKS = buildBooks({
   houses: [HOUSE],
@@ -53,5 +56,6 @@ export const SCREEN_BOOKS = buildBooks({
   recurringRules: [RULE],
   depreciationItems: [DEPRECIATION_ITEM],
   otherIncomes: [OTHER_INCOME],
+  submissions: [SUBMISSION],
   attachments: [buildAttachment(EXPENSE)],
 });
