@@ -24,6 +24,9 @@ const AREA_FACTORIES = [
   createTaxFunctions,
 ];
 
-/** Returns every Cloud Function by name. `adapters` is `{ db, auth, clock, mail, getPublicUrl }`. */
+/**
+ * Returns every Cloud Function by name.
+ * `adapters` is `{ db, auth, clock, mail, getPublicUrl, signing?, taxPortal? }`.
+ */
 export const createFunctions = (adapters) =>
   Object.assign({}, ...AREA_FACTORIES.map((createAreaFunctions) => createAreaFunctions(adapters)));

@@ -1,5 +1,7 @@
 import { PDF_MIME } from '../../domain/attachments/fileChecks';
+import { AppError } from '../../domain/errors';
 import { createFileKey } from '../../domain/files';
+import { MAX_FILE_BYTES } from '../../domain/schemas/attachment';
 
 const SIGNING_COLLECTIONS = ['contracts', 'signatures'];
 
@@ -17,6 +19,8 @@ export const createSigningService = ({ adapters: { createId, mediaStore }, serve
       await contracts.waitUntilSynced(contract);
       const photos = contracts.listPhotos(contract);
       const pdfBytes = await contracts.renderLease(contract, photos);
+      // A phone's print engine may re-encode the photos at a larger size.
+      if (pdfBytes.length > MAX_FILE_BYTES) throw new AppError('leaseTooLarge');
       const pdfKey = createFileKey(contract.houseId, createId());
       const photoIds = photos.map(({ id }) => id);
       const input = { contractId: contract.id, revision: contract.revision, photoIds, pdfKey };

@@ -74,3 +74,12 @@ test('Send passes the revision of an edit that it has just saved', async () => {
     [{ contractId: DRAFT_CONTRACT.id, revision: 2 }],
   ]);
 });
+
+test('a PDF above 10 MB is refused with advice', async () => {
+  await renderApp(`contracts/${DRAFT_CONTRACT.id}/signing`, {
+    ...createScreenAdapters({ callables: { getSigningSetup: () => ({ isSetUp: true }) } }),
+    pdfRenderer: { renderPdf: async () => new Uint8Array(10 * 1024 * 1024 + 1) },
+  });
+  await pressButton('Send to tenant');
+  expect(screen.getByText(/larger than 10 MB. Remove some photos/)).toBeVisible();
+});

@@ -14,6 +14,8 @@ const QUERIED_FIELDS = [
   'fileKey',
   'pdfKey',
   'signedPdfKey',
+  'linkHashes',
+  'signedCopyQueuedAt',
   'nextDueDate',
   'updatedAt',
 ];

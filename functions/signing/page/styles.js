@@ -19,7 +19,7 @@ export const PAGE_STYLES = `
   }
   * { box-sizing: border-box; margin: 0; }
   body {
-    font: 1rem/1.45 system-ui, Roboto, sans-serif; overflow-wrap: anywhere;
+    font: 1rem/1.45 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif; overflow-wrap: anywhere;
     color: var(--ink); background: var(--page);
   }
   header { padding: 20px 0 64px; color: #ffffff; background: var(--band); }

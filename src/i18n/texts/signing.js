@@ -41,6 +41,7 @@ export const en = {
     signedDocumentMismatch:
       'The e-ID service has another document than the one you sent. Cancel the signing and send a copy.',
     notAwaitingSignatures: 'The contract is not out for signing.',
+    leaseTooLarge: 'The PDF is larger than 10 MB. Remove some photos, and send it again.',
     alreadySigned: 'Both parties have already signed.',
   },
 };
@@ -62,7 +63,7 @@ export const nb = {
     openFailed: 'Kunne ikke åpne e-ID',
     resendLink: 'Send lenken på nytt',
     linkResent: 'En ny lenke er sendt',
-    linkSent: 'Lenken ble sendt til {{email}} {{sentAt}}. Den gjelder til {{expiresAt}}.',
+    linkSent: 'Lenken ble sendt {{sentAt}} til {{email}}. Den gjelder til {{expiresAt}}.',
     linkExpired: 'Leietakerens lenke har utløpt. Send lenken på nytt.',
     linkNotSent: 'E-posten til {{email}} kunne ikke sendes. Prøv å sende lenken på nytt.',
     signedCopyQueued:
@@ -88,6 +89,7 @@ export const nb = {
     signedDocumentMismatch:
       'e-ID-tjenesten har et annet dokument enn det du sendte. Avbryt signeringen og send en kopi.',
     notAwaitingSignatures: 'Kontrakten er ikke ute til signering.',
+    leaseTooLarge: 'PDF-en er større enn 10 MB. Fjern noen bilder, og send på nytt.',
     alreadySigned: 'Begge har allerede signert.',
   },
 };
