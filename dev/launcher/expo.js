@@ -5,14 +5,14 @@ import { PORT_OFFSET } from '../environment.js';
 import { CACHE_DIRECTORY, getBinaryPath, ROOT_DIRECTORY } from './paths.js';
 import { runProcess } from './processes.js';
 
-const COPY_WORKER_SCRIPT = path.join(ROOT_DIRECTORY, 'scripts', 'copyPdfWorker.js');
+const PREPARE_SCRIPT = path.join(ROOT_DIRECTORY, 'scripts', 'preparePublicDirectory.js');
 
 // Metro caches under TMPDIR, and its cache key ignores inlined EXPO_PUBLIC_ variables.
 const METRO_TEMPORARY_DIRECTORY = path.join(CACHE_DIRECTORY, 'metro');
 
 /** Runs the Expo CLI in `projectDirectory`: the root for the production entry, or dev/. */
 export const runExpo = async (projectDirectory, args) => {
-  await runProcess(process.execPath, [COPY_WORKER_SCRIPT], { cwd: projectDirectory });
+  await runProcess(process.execPath, [PREPARE_SCRIPT], { cwd: projectDirectory });
   await fs.mkdir(METRO_TEMPORARY_DIRECTORY, { recursive: true });
   await runProcess(getBinaryPath('expo'), args, {
     cwd: projectDirectory,

@@ -1,6 +1,6 @@
 import { createFileKey } from '../../domain/files';
 import { COLLECTION_BY_OWNER_TYPE } from '../../domain/schemas/attachment';
-import { selectAttachmentsOf, selectBooks, selectRecord } from '../store/booksSelectors';
+import { selectAttachmentsOf, selectRecord } from '../store/booksSelectors';
 
 const getOwnerType = (collection) =>
   Object.keys(COLLECTION_BY_OWNER_TYPE).find(
@@ -50,19 +50,8 @@ export const createRecordService = ({
     return createSaveChanges(collection, { ...record, id: createId() }, { added });
   };
 
-  /** Returns the changes that delete `records` and their attachments. */
-  const createDeleteChanges = (collection, records) => {
-    const deletions = records.map(createDeletion(collection));
-    // A contract's attachments can be locked, so the server deletes those.
-    if (collection === 'contracts') return deletions;
-
-    const ids = new Set(records.map((record) => record.id));
-    // The outbox itself drops the queued uploads of a deleted record.
-    const syncedAttachments = selectBooks(store.getState()).attachments.filter(
-      ({ ownerId, syncState }) => ids.has(ownerId) && !syncState,
-    );
-    return [...deletions, ...syncedAttachments.map(createDeletion('attachments'))];
-  };
+  /** Returns the changes that delete `records`. The sync engine then deletes their attachments. */
+  const createDeleteChanges = (collection, records) => records.map(createDeletion(collection));
 
   // A stored record's house never changes, so a move is a copy and a delete.
   const createMoveChanges = async (

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 
 import { AppError } from '../../domain/errors';
 import { RECORD_SCHEMAS } from '../../domain/schemas/recordSchemas';
-import { getOwnerKey, isUpload } from './attachmentEntries';
 import { createBooksView } from './booksView';
 import { getRecordKey, isPending } from './outbox';
 
@@ -39,7 +38,7 @@ const createEntry = ({ collection, record, isDelete }, view, operationId) => {
 };
 
 /** Returns `commit(changes)`, where a change is `{ collection, record, isDelete? }`. */
-export const createChangeWriter = ({ cache, outbox, createId, discardEntries }) => {
+export const createChangeWriter = ({ cache, outbox, createId }) => {
   const listReplacedFailures = (oldEntries, newEntries) => {
     const changedKeys = new Set(newEntries.map(getRecordKey));
     return oldEntries.filter(
@@ -48,11 +47,6 @@ export const createChangeWriter = ({ cache, outbox, createId, discardEntries }) 
         changedKeys.has(getRecordKey(entry)) &&
         !cache.getDocument(entry.collection, entry.id),
     );
-  };
-
-  const listOrphanedUploads = (oldEntries, newEntries) => {
-    const deletedKeys = new Set(newEntries.filter((entry) => !entry.fields).map(getRecordKey));
-    return oldEntries.filter((entry) => isUpload(entry) && deletedKeys.has(getOwnerKey(entry)));
   };
 
   const commit = async (changes) => {
@@ -65,7 +59,6 @@ export const createChangeWriter = ({ cache, outbox, createId, discardEntries }) 
     );
     await outbox.add(newEntries);
     await outbox.remove(listReplacedFailures(oldEntries, newEntries));
-    await discardEntries(listOrphanedUploads(oldEntries, newEntries));
   };
 
   // Each commit takes its base revisions from the result of the one before.

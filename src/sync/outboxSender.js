@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/errors';
-import { getOwnerKey, getOwnerReference, isUpload } from './attachmentEntries';
+import { getOwnerKey, isUpload } from './attachmentEntries';
+import { listRequiredRecords } from './entrySettler';
 import { getRecordKey, isPending } from './outbox';
 
 const MAX_BATCH_SIZE = 200;
@@ -19,9 +20,6 @@ const isPermanentError = (error) => PERMANENT_ERROR_CODES.includes(error.code);
 
 const listCollections = (entries) => [...new Set(entries.map((entry) => entry.collection))];
 
-const listRequiredRecords = (entry) =>
-  isUpload(entry) ? [entry, getOwnerReference(entry.fields)] : [entry];
-
 /** Returns the oldest pending entry of each record; later ones depend on its revision. */
 const listSendableEntries = (entries) => {
   const firstEntryByRecord = new Map();
@@ -36,46 +34,19 @@ export const createOutboxSender = ({
   database,
   mediaStore,
   files,
-  cache,
+  settler,
   outbox,
   puller,
   userId,
   onUploadProgress,
 }) => {
-  /** After a lost response, the server already has the write, and perhaps later ones on top. */
-  const isApplied = (entry) => {
-    const document = cache.getDocument(entry.collection, entry.id);
-    if (entry.fields === null)
-      return !document || document.deleted || cache.isHouseDeleted(entry.houseId);
-    return (
-      Boolean(document) &&
-      (entry.baseRevision === 0 || Boolean(document.operationIds?.includes(entry.operationId)))
-    );
-  };
-
-  const getConflictCode = (entry) => {
-    const document = cache.getDocument(entry.collection, entry.id);
-    if (cache.isHouseDeleted(entry.houseId)) return 'houseDeleted';
-    const isDeleted = ({ collection, id }) => cache.getDocument(collection, id)?.deleted;
-    if (listRequiredRecords(entry).some(isDeleted)) return 'deletedElsewhere';
-    return (document?.revision ?? 0) === entry.baseRevision ? null : 'changedElsewhere';
-  };
-
-  /** Later edits build on a failed one, so the last of them fails in its place. */
-  const failEntry = async (entry, failureCode) => {
-    const successor = outbox
-      .getEntries()
-      .find((other) => other.operationIds?.at(-2) === entry.operationId);
-    if (successor) await failEntry(successor, failureCode);
-    if (successor || isApplied(entry)) await outbox.remove([entry]);
-    else await outbox.markFailed([entry], failureCode);
-  };
+  const { isApplied, getConflictCode, removeApplied, failEntry } = settler;
 
   const handleRefusal = async (entries, error) => {
     const collections = ['accounts', ...listCollections(entries.flatMap(listRequiredRecords))];
     await Promise.all(collections.map((collection) => puller.verify(collection)));
     const unapplied = entries.filter((entry) => !isApplied(entry));
-    await outbox.remove(entries.filter(isApplied));
+    await removeApplied(entries);
 
     const unexplained = [];
     for (const entry of unapplied) {
@@ -113,7 +84,7 @@ export const createOutboxSender = ({
     }
     // The cache must hold the new versions before the outbox stops showing them.
     await Promise.all(listCollections(entries).map(puller.pull));
-    await outbox.remove(entries.filter(isApplied));
+    await removeApplied(entries);
   };
 
   const sendUnlessApplied = async (entries) => {

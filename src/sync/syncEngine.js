@@ -1,10 +1,10 @@
 import { SYNCED_COLLECTIONS } from '../../domain/collections';
-import { isUpload } from './attachmentEntries';
 import { createBooksView } from './booksView';
 import { createChangePuller } from './changePuller';
 import { createChangeWriter } from './changeWriter';
 import { createDeviceData } from './deviceData';
 import { openDocumentCache } from './documentCache';
+import { createEntrySettler } from './entrySettler';
 import { isPending, openOutbox } from './outbox';
 import { createOutboxSender } from './outboxSender';
 import { startPullScheduler } from './pullScheduler';
@@ -70,11 +70,13 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     signal,
     onChange: handleCacheChange,
   });
+  const commit = createChangeWriter({ cache, outbox, createId });
+  const settler = createEntrySettler({ cache, outbox, files, commit });
   const sender = createOutboxSender({
     database,
     mediaStore,
     files,
-    cache,
+    settler,
     outbox,
     puller,
     userId,
@@ -106,21 +108,15 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     triggerSending();
   };
 
-  /** Removes entries from the outbox, and their queued files from the device. */
-  const discardEntries = async (entries) => {
-    await outbox.remove(entries);
-    for (const upload of entries.filter(isUpload)) await files.remove(upload.fields.fileKey);
-  };
-
   return {
     files,
     outbox,
     start,
-    commit: createChangeWriter({ cache, outbox, createId, discardEntries }),
-    discardEntries,
     /** Whether `{ collection, id }` has a tombstone, on the server or in the outbox. */
     isDeleted: (reference) =>
       Boolean(createBooksView(cache, outbox.getEntries()).getRecord(reference)?.deleted),
+    commit,
+    discardEntries: settler.discardEntries,
     /** Resolves once the books show the server's current state of `collections`. */
     refresh: (collections = SYNCED_COLLECTIONS) => Promise.all(collections.map(puller.pull)),
     /** Skips the backoff delay, for use when the connection returns. */

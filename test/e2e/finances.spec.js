@@ -1,11 +1,4 @@
-import {
-  buildBooks,
-  buildContract,
-  buildDepreciationItem,
-  buildExpense,
-  buildHouse,
-  createId,
-} from '../support/books.js';
+import { buildBooks, buildContract, buildExpense, buildHouse, createId } from '../support/books.js';
 import { expect, test } from './support/fixtures.js';
 import { addDepreciationItem, addExpense, openHouse } from './support/recordSteps.js';
 

@@ -1,15 +1,26 @@
 // The fixture is a device's storage as version 1.0.0 wrote it. Never regenerate it: migrate instead.
 import fixture from '../fixtures/deviceStore/format-1.json';
 import { closeDevices, openDevice } from '../support/device.js';
-import { createMemoryConnectivity, createMemoryDeviceFiles, createMemoryKeyValueStore } from '../support/doubles/memoryDevice.js';
+import {
+  createMemoryConnectivity,
+  createMemoryDeviceFiles,
+  createMemoryKeyValueStore,
+} from '../support/doubles/memoryDevice.js';
 
 let device;
 
 beforeAll(async () => {
   const connectivity = createMemoryConnectivity();
   connectivity.setOnline(false);
-  const files = fixture.files.map(([name, base64]) => [name, new Uint8Array(Buffer.from(base64, 'base64'))]);
-  device = await openDevice(fixture, { connectivity, keyValueStore: createMemoryKeyValueStore(fixture.values), deviceFiles: createMemoryDeviceFiles(files) });
+  const files = fixture.files.map(([name, base64]) => [
+    name,
+    new Uint8Array(Buffer.from(base64, 'base64')),
+  ]);
+  device = await openDevice(fixture, {
+    connectivity,
+    keyValueStore: createMemoryKeyValueStore(fixture.values),
+    deviceFiles: createMemoryDeviceFiles(files),
+  });
 });
 
 afterAll(closeDevices);
@@ -23,7 +34,11 @@ test('the cache opens without a connection', () => {
 });
 
 test('the queued create, edit and delete are applied', () => {
-  expect(device.books.expenses.map(({ supplier, amount, syncState }) => [supplier, amount, syncState]).sort()).toEqual([
+  expect(
+    device.books.expenses
+      .map(({ supplier, amount, syncState }) => [supplier, amount, syncState])
+      .sort(),
+  ).toEqual([
     ['Created', 400_00, 'pending'],
     ['Edited', 250_00, 'pending'],
     ['Synced', 100_00, undefined],

@@ -126,6 +126,20 @@ test('a delete does not remove a record that another device has edited', async (
   expect(phone.books.expenses).toMatchObject([{ amount: 300_00 }]);
 });
 
+test('a record whose delete is refused keeps its synced and queued receipts', async () => {
+  await saveAmount(phone, 200_00, [buildDraft()]);
+  await waitUntil(
+    () => laptop.books.attachments.length === 1 && laptop.books.expenses[0].amount === 200_00,
+  );
+  await createConflict(
+    () => saveAmount(phone, 250_00, [buildDraft()]).then(() => deleteExpense(phone)),
+    () => saveAmount(laptop, 300_00),
+  );
+  await phone.waitUntilSynced();
+
+  expect(await listRecords(landlord, 'attachments')).toHaveLength(2);
+});
+
 test('an entry whose house was deleted moves to another house with its receipt', async () => {
   const draft = buildDraft();
   const otherHouseId = landlord.books.houses[1].id;

@@ -1,5 +1,4 @@
-import Ionicons from '@react-native-vector-icons/ionicons';
-
+import { Ionicons } from '../../theme/iconSet';
 import { useColors } from '../../theme/themedStyles';
 
 /** A decorative icon. `color` is a key of the theme's colours or a colour value. */

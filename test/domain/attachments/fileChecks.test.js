@@ -1,18 +1,31 @@
-import { assertFileSize, createAttachmentName, detectAttachmentMime } from '../../../domain/attachments/fileChecks.js';
+import {
+  assertFileSize,
+  createAttachmentName,
+  detectAttachmentMime,
+} from '../../../domain/attachments/fileChecks.js';
 import { getMaxImageScale, LIMITS_BY_ATTACHMENT_KIND } from '../../../domain/attachments/limits.js';
 
 const JPEG = [0xff, 0xd8, 0xff, 0xe0];
 const PNG = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const HEIC = '\0\0\0\x18ftypheic';
 
-const detectMime = (name, content) => detectAttachmentMime({ name, bytes: new Uint8Array(Buffer.from(content)) });
+const detectMime = (name, content) =>
+  detectAttachmentMime({ name, bytes: new Uint8Array(Buffer.from(content)) });
 
 describe('assertFileSize', () => {
-  test.each([['a.pdf', 1], ['a.pdf', 10_485_760], ['IMG.HEIC', 52_428_800]])('accepts %s of %i bytes', (name, sizeBytes) => {
+  test.each([
+    ['a.pdf', 1],
+    ['a.pdf', 10_485_760],
+    ['IMG.HEIC', 52_428_800],
+  ])('accepts %s of %i bytes', (name, sizeBytes) => {
     expect(() => assertFileSize({ name, sizeBytes })).not.toThrow();
   });
 
-  test.each([['a.pdf', 0, 'fileEmpty'], ['a.pdf', 10_485_761, 'fileTooLarge'], ['IMG.HEIC', 52_428_801, 'imageTooLarge']])('refuses %s of %i bytes', (name, sizeBytes, code) => {
+  test.each([
+    ['a.pdf', 0, 'fileEmpty'],
+    ['a.pdf', 10_485_761, 'fileTooLarge'],
+    ['IMG.HEIC', 52_428_801, 'imageTooLarge'],
+  ])('refuses %s of %i bytes', (name, sizeBytes, code) => {
     expect(() => assertFileSize({ name, sizeBytes })).toThrow(code);
   });
 });
@@ -46,7 +59,9 @@ describe('createAttachmentName', () => {
   });
 
   test('truncates a long name between characters', () => {
-    expect(createAttachmentName(`${'a'.repeat(115)}🏠.pdf`, 'application/pdf')).toBe(`${'a'.repeat(115)}.pdf`);
+    expect(createAttachmentName(`${'a'.repeat(115)}🏠.pdf`, 'application/pdf')).toBe(
+      `${'a'.repeat(115)}.pdf`,
+    );
   });
 });
 

@@ -17,7 +17,10 @@ test.each([
   ['(', []],
 ])('a search for "%s" finds %j', (query, expected) => {
   const filters = { query, year: null, category: null, isMissingReceipt: false };
-  const matches = filterExpenses(expenses, filters, { categoryLabels: { electricity: 'Strøm' }, attachmentOwnerIds: new Set() });
+  const matches = filterExpenses(expenses, filters, {
+    categoryLabels: { electricity: 'Strøm' },
+    attachmentOwnerIds: new Set(),
+  });
 
   expect(matches.map(({ amount }) => amount)).toEqual(expected);
 });

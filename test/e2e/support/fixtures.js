@@ -5,7 +5,8 @@ import { createLandlord } from '../../support/emulator.js';
 import { App } from './App.js';
 
 // Chromium itself logs every refused or cut request, which several tests cause on purpose.
-const NETWORK_LOG = /^Failed to load resource/;
+// It also logs that the page's security policy blocked Firestore's connectivity probe.
+const NETWORK_LOG = /^Failed to load resource|cleardot\.gif.*Content Security Policy/;
 
 const leavesLoopback = ({ protocol, hostname }) => protocol.startsWith('http') && hostname !== HOST;
 
