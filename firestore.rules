@@ -364,14 +364,51 @@ service cloud.firestore {
     }
 
     match /tenancyChanges/{id} {
-      function isValidTenancyChange(data) {
-        return changesOnly(['houseId', 'contractId', 'date', 'kind', 'monthlyRent', 'createdAt'])
-          && hasValidContractId(data)
+      function isPriceIndex(value) {
+        return value is number && value >= 1 && value <= 1000;
+      }
+
+      function isIndexRise(value) {
+        return value.size() == 3
+          && isPriceIndex(value.oldIndex)
+          && isPriceIndex(value.newIndex)
+          && isDay(value.noticeDate);
+      }
+
+      function hasOnlyChangeKeys(data, kindKeys) {
+        return data.keys().hasOnly(kindKeys.concat([
+          'houseId', 'contractId', 'kind', 'date', 'createdAt',
+          'authUserId', 'revision', 'operationIds', 'updatedAt'
+        ]));
+      }
+
+      function isRentChange(data) {
+        return data.kind == 'rent'
+          && hasOnlyChangeKeys(data, ['monthlyRent', 'indexRise'])
           && isDay(data.date)
+          && isAmount(data.monthlyRent)
+          && (!('indexRise' in data) || isIndexRise(data.indexRise));
+      }
+
+      function isEndChange(data) {
+        return data.kind == 'end'
+          && hasOnlyChangeKeys(data, [])
+          && (data.date == null || isDay(data.date));
+      }
+
+      function isSettlement(data) {
+        return data.kind == 'settlement'
+          && hasOnlyChangeKeys(data, ['arrears', 'damage', 'damageNote'])
+          && isDay(data.date)
+          && isAmountOrZero(data.arrears)
+          && isAmountOrZero(data.damage)
+          && hasOptionalText(data, 'damageNote', 1000);
+      }
+
+      function isValidTenancyChange(data) {
+        return hasValidContractId(data)
           && hasOptionalCreatedAt(data)
-          && ('monthlyRent' in data
-            ? data.kind == 'rent' && isAmount(data.monthlyRent)
-            : data.kind == 'end');
+          && (isRentChange(data) || isEndChange(data) || isSettlement(data));
       }
 
       allow read: if isOwner(resource);

@@ -18,7 +18,8 @@ const listRentsThroughMonth = (terms, lastMonth) =>
 
 /**
  * Returns a tenancy's months, oldest first, through the month of `today`. Payments of every kind
- * settle the oldest month first, and a month owes nothing before its due date.
+ * settle the oldest month first, and a month owes nothing before its due date. `hasPayments` says
+ * whether the landlord records rent received, which a write-off or a settlement alone does not show.
  */
 export const computeLedger = (contract, { tenancyChanges, payments }, today) => {
   if (!isSigned(contract)) {
@@ -47,9 +48,28 @@ export const computeLedger = (contract, { tenancyChanges, payments }, today) => 
     paid,
     owed: Math.max(0, due - paid),
     credit: Math.max(0, paid - due),
-    hasPayments: contractPayments.length > 0,
+    hasPayments: contractPayments.some((payment) => payment.kind === 'payment'),
   };
 };
+
+/** Returns the months of `ledger` that are not settled, due or not, with the unpaid `amount`. */
+export const listUnpaidMonths = (ledger) =>
+  ledger.months
+    .map((month) => ({ ...month, amount: month.due - month.paid }))
+    .filter(({ amount }) => amount > 0);
+
+export const isLate = (ledger) => ledger.hasPayments && ledger.owed > 0;
+
+/** Returns the contract's payments of one kind. */
+export const listPayments = (contract, payments, kind) =>
+  payments.filter((payment) => payment.contractId === contract.id && payment.kind === kind);
+
+/** Returns the part of the write-offs that a later payment or a change of terms has made void. */
+export const computeExcessWriteOff = (contract, books, today) =>
+  Math.min(
+    computeLedger(contract, books, today).credit,
+    sumAmounts(listPayments(contract, books.payments, 'write_off')),
+  );
 
 /** Returns the arrears of all signed contracts. One tenant's credit offsets no other's arrears. */
 export const computeTotalOwed = (books, today) =>

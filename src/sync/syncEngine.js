@@ -115,6 +115,9 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     /** Whether `{ collection, id }` has a tombstone, on the server or in the outbox. */
     isDeleted: (reference) =>
       Boolean(createBooksView(cache, outbox.getEntries()).getRecord(reference)?.deleted),
+    /** Returns whether a record or a tombstone has `{ collection, id }`, synced or queued. */
+    isIdUsed: (reference) =>
+      Boolean(createBooksView(cache, outbox.getEntries()).getRecord(reference)),
     commit,
     discardEntries: settler.discardEntries,
     /** Resolves once the books show the server's current state of `collections`. */

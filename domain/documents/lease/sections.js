@@ -18,7 +18,7 @@ const createSection = ({ heading, rows, paragraphs = [] }) => ({
   ],
 });
 
-const joinLines = (lines) => lines.filter(Boolean).join('\n');
+export const joinLines = (lines) => lines.filter(Boolean).join('\n');
 
 const splitLines = (text) => text.split('\n').map((line) => line.replace(/\s+/g, ' ').trim());
 
