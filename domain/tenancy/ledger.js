@@ -23,11 +23,12 @@ const listRentsThroughMonth = (terms, lastMonth) =>
  */
 export const computeLedger = (contract, { tenancyChanges, payments }, today) => {
   if (!isSigned(contract)) {
-    return { months: [], due: 0, paid: 0, owed: 0, credit: 0, hasPayments: false };
+    return { months: [], due: 0, paid: 0, writtenOff: 0, owed: 0, credit: 0, hasPayments: false };
   }
 
   const contractPayments = payments.filter((payment) => payment.contractId === contract.id);
-  const paid = sumAmounts(contractPayments.filter((payment) => payment.date <= today));
+  const paymentsToDate = contractPayments.filter((payment) => payment.date <= today);
+  const paid = sumAmounts(paymentsToDate);
   const rents = listRentsThroughMonth(getTenancyTerms(contract, tenancyChanges), getMonth(today));
 
   let unallocated = paid;
@@ -46,6 +47,7 @@ export const computeLedger = (contract, { tenancyChanges, payments }, today) => 
     months,
     due,
     paid,
+    writtenOff: sumAmounts(paymentsToDate.filter((payment) => payment.kind === 'write_off')),
     owed: Math.max(0, due - paid),
     credit: Math.max(0, paid - due),
     hasPayments: contractPayments.some((payment) => payment.kind === 'payment'),
@@ -65,11 +67,7 @@ export const listPayments = (contract, payments, kind) =>
   payments.filter((payment) => payment.contractId === contract.id && payment.kind === kind);
 
 /** Returns the part of the write-offs that a later payment or a change of terms has made void. */
-export const computeExcessWriteOff = (contract, books, today) =>
-  Math.min(
-    computeLedger(contract, books, today).credit,
-    sumAmounts(listPayments(contract, books.payments, 'write_off')),
-  );
+export const getExcessWriteOff = ({ credit, writtenOff }) => Math.min(credit, writtenOff);
 
 /** Returns the arrears of all signed contracts. One tenant's credit offsets no other's arrears. */
 export const computeTotalOwed = (books, today) =>

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import Pill from '../common/Pill';
+import RecordRow from '../records/RecordRow';
+import { ICON_BY_CHANGE_TYPE } from './changeIcons';
+
+/** One event of listTimelineEvents. */
+const ChangeRow = ({ event: { change, type, isInEffect } }) => {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const subtitle = change.date
+    ? t(`changeDates.${change.kind}`, { day: formatDay(change.date) })
+    : t('endChange.openEnded');
+
+  return (
+    <RecordRow
+      collection="tenancyChanges"
+      record={change}
+      icon={ICON_BY_CHANGE_TYPE[type]}
+      title={t(`changeTypes.${type}`)}
+      subtitle={subtitle}
+      amount={change.monthlyRent}
+    >
+      {!isInEffect && <Pill label={t('tenancy.notInEffect')} />}
+    </RecordRow>
+  );
+};
+
+export default ChangeRow;
