@@ -8,6 +8,7 @@ import * as errors from './texts/errors';
 import * as expenses from './texts/expenses';
 import * as finances from './texts/finances';
 import * as houses from './texts/houses';
+import * as payments from './texts/payments';
 import * as records from './texts/records';
 import * as signing from './texts/signing';
 import * as sync from './texts/sync';
@@ -16,6 +17,7 @@ import * as taxRules from './texts/taxRules';
 import * as taxSettings from './texts/taxSettings';
 import * as taxStatement from './texts/taxStatement';
 import * as taxSubmissions from './texts/taxSubmissions';
+import * as tenancy from './texts/tenancy';
 
 /** Each module exports `en` and `nb`. They are deep-merged, so any of them can add to `errors`. */
 export const TEXT_MODULES = Object.values({
@@ -29,6 +31,7 @@ export const TEXT_MODULES = Object.values({
   expenses,
   finances,
   houses,
+  payments,
   records,
   signing,
   sync,
@@ -37,4 +40,5 @@ export const TEXT_MODULES = Object.values({
   taxSettings,
   taxStatement,
   taxSubmissions,
+  tenancy,
 });

@@ -8,6 +8,7 @@ import { HOUSE_ROUTES } from './routes/houseRoutes';
 import { MAIN_ROUTE } from './routes/mainRoute';
 import { RECORD_ROUTES } from './routes/recordRoutes';
 import { TAX_ROUTES } from './routes/taxRoutes';
+import { TENANCY_ROUTES } from './routes/tenancyRoutes';
 
 export const SIGNED_IN_ROUTES = [
   // The first route is the initial one.
@@ -19,4 +20,5 @@ export const SIGNED_IN_ROUTES = [
   ...HOUSE_ROUTES,
   ...RECORD_ROUTES,
   ...TAX_ROUTES,
+  ...TENANCY_ROUTES,
 ];

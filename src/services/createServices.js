@@ -14,6 +14,7 @@ import { createSessionService } from './sessionService';
 import { createSigningService } from './signingService';
 import { createSyncService } from './syncService';
 import { createTaxService } from './taxService';
+import { createTenancyService } from './tenancyService';
 
 // A factory receives `adapters`, `store`, `i18n` and every service listed above it.
 const SERVICE_FACTORIES = {
@@ -33,6 +34,7 @@ const SERVICE_FACTORIES = {
   houses: createHouseService,
   recurring: createRecurringService,
   tax: createTaxService,
+  tenancies: createTenancyService,
 };
 
 export const createServices = (dependencies) => {

@@ -5,9 +5,11 @@ import {
   buildContract,
   buildExpense,
   buildHouse,
+  buildOtherIncome,
   buildPayment,
   buildProfile,
   buildRecurringRule,
+  buildRentChange,
   createId,
 } from '../support/books.js';
 import {
@@ -43,7 +45,9 @@ const createLandlordWithTwoHouses = async (expenseCount = 1) => {
         ...createList(expenseCount, () => buildExpense()),
       ],
       contracts: [contract],
+      tenancyChanges: [buildRentChange(contract)],
       payments: [buildPayment(contract)],
+      otherIncomes: [buildOtherIncome()],
       recurringRules: [buildRecurringRule()],
       submissions: [{ id: createId(), year: 2026 }],
     }),

@@ -41,6 +41,7 @@ const INSTANT = {
   denied: ['2026-03-01'],
 };
 const ACCOUNT_NUMBER = { allowed: ['12345678903'], denied: ['1234567890', 12345678903] };
+const PRICE_INDEX = { allowed: [1000, 1, 102.4], denied: [1000.1, 0.9, NaN, '100'] };
 const DAY = {
   allowed: [`${MIN_YEAR}-01-01`, `${MAX_YEAR}-12-30`],
   denied: [`${MIN_YEAR - 1}-12-31`, '2026-02-29'],
@@ -175,9 +176,13 @@ export const FIELD_CASES = {
   tenancyChanges: {
     contractId: ID,
     date: DAY,
-    // A change of kind 'end' has no monthlyRent.
-    kind: { allowed: ['rent'], denied: ['end', 'unknown'] },
+    // The other kinds have no monthlyRent.
+    kind: { allowed: ['rent'], denied: ['end', 'settlement', 'unknown'] },
     monthlyRent: AMOUNT,
+    'indexRise.oldIndex': PRICE_INDEX,
+    'indexRise.newIndex': PRICE_INDEX,
+    'indexRise.noticeDate': DAY,
+    'indexRise.role': { allowed: [undefined], denied: ['admin'] },
     createdAt: makeOptional(INSTANT),
   },
   payments: {

@@ -81,6 +81,25 @@ test('a tenancy change without monthlyRent has kind end', async () => {
   await assertAllowed('tenancyChanges', { kind: 'end', monthlyRent: undefined });
 });
 
+test('only an end change can have a null date', async () => {
+  await assertDenied('tenancyChanges', { date: null });
+  await assertAllowed('tenancyChanges', { kind: 'end', monthlyRent: undefined, date: null });
+});
+
+describe('a deposit settlement', () => {
+  const settlement = { kind: 'settlement', monthlyRent: undefined, arrears: 0, damage: 0 };
+
+  test.each([{}, { arrears: 12_360_00, damage: 2_500_00, damageNote: 'Door' }])(
+    'allows %j',
+    (fields) => assertAllowed('tenancyChanges', { ...settlement, ...fields }),
+  );
+
+  test.each([{ arrears: -1 }, { damage: 0.5 }, { damageNote: '' }, { date: null }, { role: 'x' }])(
+    'denies %j',
+    (fields) => assertDenied('tenancyChanges', { ...settlement, ...fields }),
+  );
+});
+
 test('a record id is a UUID', async () => {
   await assertFails(commitAsOwner(await prepareSave('expenses', { id: 'first' })));
   await assertSucceeds(commitAsOwner(await prepareSave('expenses', { id: createId() })));

@@ -92,6 +92,13 @@ export const buildRentChange = createContractRecordBuilder({
 
 export const buildEndChange = createContractRecordBuilder({ kind: 'end', date: '2026-05-31' });
 
+export const buildSettlement = createContractRecordBuilder({
+  kind: 'settlement',
+  date: '2026-06-10',
+  arrears: 0,
+  damage: 0,
+});
+
 export const buildPayment = createContractRecordBuilder({
   kind: 'payment',
   date: '2026-01-01',

@@ -1,9 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { isLate } from '../../../domain/tenancy/ledger';
+import { getCurrentRent } from '../../../domain/tenancy/terms';
 import { useContractPeriodText } from '../../hooks/useContractPeriodText';
+import { useTenancy } from '../../hooks/useTenancy';
+import Pill from '../common/Pill';
 import RecordRow from '../records/RecordRow';
 import ContractStatusPills from './ContractStatusPills';
 
 const ContractRow = ({ contract }) => {
+  const { t } = useTranslation();
   const period = useContractPeriodText(contract);
+  const { terms, ledger, today } = useTenancy(contract.id);
 
   return (
     <RecordRow
@@ -12,9 +20,10 @@ const ContractRow = ({ contract }) => {
       icon="document-text-outline"
       title={contract.tenantName}
       subtitle={period}
-      amount={contract.monthlyRent}
+      amount={getCurrentRent(terms, today)}
     >
       <ContractStatusPills contract={contract} />
+      {isLate(ledger) && <Pill tone="error" label={t('todos.lateRent.title')} />}
     </RecordRow>
   );
 };

@@ -8,8 +8,11 @@ import { selectAttachmentsOf } from '../../store/booksSelectors';
 import { showToast } from '../../utils/toast';
 import Button from '../common/Button';
 
-/** Asks, deletes `record` with its attachments, and closes `form`, which is from useEditorForm. */
-const DeleteRecordButton = ({ collection, record, name, label, form }) => {
+/**
+ * Asks, deletes `record` with its attachments, and closes `form`, which is from useEditorForm.
+ * `message` replaces the default warning, and `onDelete` the default deletion.
+ */
+const DeleteRecordButton = ({ collection, record, name, label, form, message, onDelete }) => {
   const { t } = useTranslation();
   const { records } = useServices();
   const { confirm } = useDialog();
@@ -20,12 +23,12 @@ const DeleteRecordButton = ({ collection, record, name, label, form }) => {
       attachmentCount > 0 ? `${t('records.deleteFiles', { count: attachmentCount })} ` : '';
     const isConfirmed = await confirm({
       title: t('records.deleteTitle', { name }),
-      message: filesNote + t('records.deleteMessage'),
+      message: filesNote + (message ?? t('records.deleteMessage')),
       label: t('common.delete'),
       variant: 'danger',
     });
     if (!isConfirmed) return;
-    await records.deleteRecord(collection, record);
+    await (onDelete ? onDelete() : records.deleteRecord(collection, record));
     showToast(t('common.deleted'));
     form.close();
   });

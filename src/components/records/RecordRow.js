@@ -12,7 +12,7 @@ const RecordRow = ({ collection, record, amount, children, ...rowProps }) => {
 
   return (
     <ListRow
-      value={formatMoney(amount)}
+      value={amount !== undefined && formatMoney(amount)}
       onPress={() => openRecord(navigation, collection, record)}
       {...rowProps}
     >

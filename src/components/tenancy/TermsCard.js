@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_DUE_DAY, getContractTerms } from '../../../domain/schemas/contract';
 import { getCurrentRent } from '../../../domain/tenancy/terms';
+import { useContractPeriodText } from '../../hooks/useContractPeriodText';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -11,15 +12,15 @@ import Row from '../common/Row';
 
 const TermsCard = ({ tenancy: { contract, house, terms, today }, onOpen }) => {
   const { t } = useTranslation();
-  const { formatDay, formatMoney } = useFormat();
-  const endText = terms.endDate ? formatDay(terms.endDate) : t('contracts.noEndDate');
+  const { formatMoney } = useFormat();
+  const period = useContractPeriodText(contract);
 
   return (
     <Card>
       <AppText variant="section">{contract.tenantName}</AppText>
       <DetailRow
         label={t('tenancy.period')}
-        value={`${formatDay(terms.startDate)} – ${endText}`}
+        value={period}
         testID="tenancy-period"
       />
       <DetailRow

@@ -195,7 +195,7 @@ export const nb = {
   },
   todos: {
     title: 'Å gjøre',
-    lateRent: { title: 'Leien er ikke betalt', date: 'siden {{day}}' },
+    lateRent: { title: 'Ubetalt leie', date: 'siden {{day}}' },
     signatureWaiting: { title: 'Venter på signatur', date: 'kontrakt fra {{day}}' },
     leaseEnding: { title: 'Leieforholdet slutter snart', date: 'siste dag {{day}}' },
     indexRise: { title: 'Leien kan indeksreguleres', date: 'fra {{day}}' },

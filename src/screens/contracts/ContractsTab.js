@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/common/EmptyState';
 import ContractRow from '../../components/contracts/ContractRow';
 import HouseRecordList from '../../components/houses/HouseRecordList';
+import OtherIncomeLink from '../../components/records/OtherIncomeLink';
 import { useHouseRecords } from '../../hooks/useBooks';
 
 const ContractsTab = ({ navigation, houseId }) => {
@@ -25,7 +26,9 @@ const ContractsTab = ({ navigation, houseId }) => {
         label: t('contracts.add'),
         onPress: () => navigation.navigate('ContractForm', { houseId }),
       }}
-    />
+    >
+      <OtherIncomeLink houseId={houseId} />
+    </HouseRecordList>
   );
 };
 

@@ -15,6 +15,7 @@ import SectionTitle from '../../components/common/SectionTitle';
 import HouseCard from '../../components/houses/HouseCard';
 import YearSummaryCard from '../../components/houses/YearSummaryCard';
 import FilingReminder from '../../components/tax/FilingReminder';
+import TodoList from '../../components/tenancy/TodoList';
 import { selectHouses, selectProfile } from '../../store/booksSelectors';
 import { RAISED } from '../../theme/tokens';
 
@@ -65,6 +66,7 @@ const HousesScreen = ({ navigation }) => {
       <YearSummaryCard />
       <FilingReminder />
       <IncompleteRestoreBanner />
+      <TodoList />
 
       <SectionTitle title={t('houses.listTitle')}>
         <Button variant="text" disabled={isAtLimit} {...addHouse} />

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.cjs */
 import { computeYearReport } from '../../../domain/report/yearReport.js';
-import { getEffectiveEndDate } from '../../../domain/tenancy/terms.js';
+import { getCurrentRent, getEffectiveEndDate, getNextCreatedAt, getTenancyTerms } from '../../../domain/tenancy/terms.js';
 import { buildBooks, buildContract, buildEndChange, buildRentChange } from '../../support/books.js';
 import { describeInTimeZones } from '../../support/timeZones.js';
 
@@ -69,4 +69,26 @@ test('changes do not apply while the contract is a draft', () => {
   expect(
     getEffectiveEndDate({ ...contract, status: 'draft' }, [buildEndChange(contract)]),
   ).toBeNull();
+});
+
+test('an end change with a null date removes the end date', () => {
+  const fixedTerm = { ...contract, endDate: '2026-02-28' };
+  const changes = [buildEndChange(fixedTerm, { date: null })];
+  expect(computeReport(changes, [fixedTerm]).income).toBe(144_000_00);
+});
+
+test('the current rent of an ended tenancy ignores a change after its end', () => {
+  const terms = getTenancyTerms(contract, [
+    buildEndChange(contract, { date: '2026-05-31' }),
+    buildRentChange(contract, { date: '2026-07-01' }),
+  ]);
+  expect(getCurrentRent(terms, '2026-08-01')).toBe(12_000_00);
+});
+
+test.each([
+  [EARLIER_INSTANT, LATER_INSTANT, LATER_INSTANT],
+  [LATER_INSTANT, EARLIER_INSTANT, '2026-02-02T10:00:00.001Z'],
+  [undefined, EARLIER_INSTANT, EARLIER_INSTANT],
+])('after a change created at %s, the clock %s gives createdAt %s', (createdAt, now, expected) => {
+  expect(getNextCreatedAt([buildEndChange(contract, { createdAt })], now)).toBe(expected);
 });
