@@ -49,7 +49,12 @@ export const computeMaxRent = (monthlyRent, { oldIndex, newIndex }) =>
 
 /** Returns the change of the index in percent, rounded to two decimals for display. */
 export const computeIndexChangePercent = ({ oldIndex, newIndex }) =>
-  new BigNumber(newIndex).minus(oldIndex).times(100).dividedBy(oldIndex).decimalPlaces(2).toNumber();
+  new BigNumber(newIndex)
+    .minus(oldIndex)
+    .times(100)
+    .dividedBy(oldIndex)
+    .decimalPlaces(2)
+    .toNumber();
 
 /** Returns whether the lease allows a rise that can still take effect before the tenancy ends. */
 export const canScheduleIndexRise = (contract, terms, today) =>

@@ -12,7 +12,10 @@ const ROUTE_NAME_BY_CHANGE_KIND = {
  */
 export const LINK_BY_COLLECTION = {
   houses: { paramName: 'houseId', routeName: 'HouseDetail' },
-  contracts: { paramName: 'contractId', getRouteName: (contract) => (isSigned(contract) ? 'Tenancy' : 'ContractForm') },
+  contracts: {
+    paramName: 'contractId',
+    getRouteName: (contract) => (isSigned(contract) ? 'Tenancy' : 'ContractForm'),
+  },
   shortTermRentals: { paramName: 'stayId', routeName: 'StayForm' },
   expenses: { paramName: 'expenseId', routeName: 'ExpenseForm' },
   recurringRules: { paramName: 'ruleId', routeName: 'RecurringRuleForm' },
@@ -20,7 +23,8 @@ export const LINK_BY_COLLECTION = {
   submissions: { paramName: 'submissionId', routeName: 'Submission' },
   tenancyChanges: {
     paramName: 'changeId',
-    getRouteName: ({ kind, indexRise }) => (indexRise ? 'IndexRiseForm' : ROUTE_NAME_BY_CHANGE_KIND[kind]),
+    getRouteName: ({ kind, indexRise }) =>
+      indexRise ? 'IndexRiseForm' : ROUTE_NAME_BY_CHANGE_KIND[kind],
   },
   payments: {
     paramName: 'paymentId',

@@ -18,11 +18,7 @@ const TermsCard = ({ tenancy: { contract, house, terms, today }, onOpen }) => {
   return (
     <Card>
       <AppText variant="section">{contract.tenantName}</AppText>
-      <DetailRow
-        label={t('tenancy.period')}
-        value={period}
-        testID="tenancy-period"
-      />
+      <DetailRow label={t('tenancy.period')} value={period} testID="tenancy-period" />
       <DetailRow
         label={t('tenancy.rentOnDueDay', { day: contract.dueDay ?? DEFAULT_DUE_DAY })}
         value={formatMoney(getCurrentRent(terms, today))}

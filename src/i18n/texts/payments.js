@@ -53,7 +53,8 @@ export const en = {
     delete: 'Delete income',
   },
   validation: {
-    writeOffAboveOwed: 'You can only write off rent that was owed on that date and is still unpaid.',
+    writeOffAboveOwed:
+      'You can only write off rent that was owed on that date and is still unpaid.',
   },
 };
 

@@ -105,7 +105,11 @@ describe('with 20,000 kr owed after a payment on 5 March', () => {
 
   test('a saved settlement can keep arrears that have since been paid in part', () => {
     const settlement = buildSettlement(contract, { date: '2026-03-02', arrears: 30_000_00 });
-    const schema = createSettlementSchema(contract, { ...books, tenancyChanges: [settlement] }, TODAY);
+    const schema = createSettlementSchema(
+      contract,
+      { ...books, tenancyChanges: [settlement] },
+      TODAY,
+    );
     expect(getFieldErrors(schema, settlement)).toEqual({});
   });
 });

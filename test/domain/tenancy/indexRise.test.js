@@ -43,6 +43,9 @@ describe('the base rent', () => {
   });
 
   test('of a saved rise is the rent before it', () => {
-    expect(getBaseRent(terms, '2026-07-01')).toEqual({ date: '2026-01-01', monthlyRent: 10_000_00 });
+    expect(getBaseRent(terms, '2026-07-01')).toEqual({
+      date: '2026-01-01',
+      monthlyRent: 10_000_00,
+    });
   });
 });

@@ -1,6 +1,10 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.cjs */
 import { computeYearReport } from '../../../domain/report/yearReport.js';
-import { computeLedger, computeTotalOwed, getExcessWriteOff } from '../../../domain/tenancy/ledger.js';
+import {
+  computeLedger,
+  computeTotalOwed,
+  getExcessWriteOff,
+} from '../../../domain/tenancy/ledger.js';
 import {
   buildBooks,
   buildContract,

@@ -6,9 +6,12 @@ test.each([
   [0, 0, { coveredArrears: 0, refund: 36_000_00, shortfall: 0 }],
   [30_000_00, 10_000_00, { coveredArrears: 30_000_00, refund: 0, shortfall: 4_000_00 }],
   [40_000_00, 2_500_00, { coveredArrears: 36_000_00, refund: 0, shortfall: 6_500_00 }],
-])('36,000 kr less %i øre of arrears and %i øre of damage gives %j', (arrears, damage, expected) => {
-  expect(computeSettlement(36_000_00, { arrears, damage })).toEqual(expected);
-});
+])(
+  '36,000 kr less %i øre of arrears and %i øre of damage gives %j',
+  (arrears, damage, expected) => {
+    expect(computeSettlement(36_000_00, { arrears, damage })).toEqual(expected);
+  },
+);
 
 describe('the suggested arrears', () => {
   const contract = buildContract({ endDate: '2026-04-15', dueDay: 28 });

@@ -1,6 +1,11 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.cjs */
 import { computeYearReport } from '../../../domain/report/yearReport.js';
-import { getCurrentRent, getEffectiveEndDate, getNextCreatedAt, getTenancyTerms } from '../../../domain/tenancy/terms.js';
+import {
+  getCurrentRent,
+  getEffectiveEndDate,
+  getNextCreatedAt,
+  getTenancyTerms,
+} from '../../../domain/tenancy/terms.js';
 import { buildBooks, buildContract, buildEndChange, buildRentChange } from '../../support/books.js';
 import { describeInTimeZones } from '../../support/timeZones.js';
 

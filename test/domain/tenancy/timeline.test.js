@@ -24,5 +24,8 @@ test('a rent change after the last day has no effect', () => {
     buildRentChange(contract, { date: '2026-07-01' }),
     buildEndChange(contract, { date: '2026-06-30' }),
   ];
-  expect(listTimelineEvents(contract, changes)[0]).toMatchObject({ type: 'rent', isInEffect: false });
+  expect(listTimelineEvents(contract, changes)[0]).toMatchObject({
+    type: 'rent',
+    isInEffect: false,
+  });
 });
