@@ -2,6 +2,7 @@ import { formatAmountForInput } from '../../domain/format.js';
 import { en as expenseTexts } from '../../src/i18n/texts/expenses.js';
 import { buildFourHouseBooks } from '../support/taxBooks.js';
 import { addContract, signOnPaper } from './support/contractSteps.js';
+import { THIS_YEAR } from './support/dates.js';
 import { expect, test } from './support/fixtures.js';
 import { addDepreciationItem, addExpense, addStay, openHouse } from './support/recordSteps.js';
 import { addHouseWithTaxSettings } from './support/taxSteps.js';
@@ -69,7 +70,8 @@ test('two flats, a basement and a cabin, entered through the screens, owe 37,568
   await signInWithBooks({ profile: books.profile });
   for (const house of books.houses) await enterHouse(app, house);
 
-  await app.page.goto('/finances?year=2026');
+  await app.openTab('Finances');
+  for (let year = THIS_YEAR; year > 2026; year -= 1) await app.tapButton('Previous year');
   await expect(app.getFigure('total-income')).toHaveText('467,804.19 kr');
   await expect(app.getFigure('total-taxDue')).toHaveText('37,568 kr');
 });

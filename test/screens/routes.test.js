@@ -9,6 +9,7 @@ import { createScreenAdapters, renderApp } from '../support/phone/renderApp.js';
 import * as books from '../support/phone/screenBooks.js';
 
 const HOUSE_PATH = `houses/${books.HOUSE.id}`;
+const TENANCY_PATH = `${HOUSE_PATH}/tenancy/${books.SIGNED_CONTRACT.id}`;
 
 // Each row is a link and a text that its screen shows. Every route needs at least one row.
 const ROUTE_CASES = [
@@ -43,6 +44,18 @@ const ROUTE_CASES = [
   [`contracts/${books.DRAFT_CONTRACT.id}/pdf`, 'Share'],
   [`contracts/${books.SENT_CONTRACT.id}/signing`, 'Sign as landlord'],
   [`contracts/${books.SENT_CONTRACT.id}/landlord-signing`, 'Could not open e-ID'],
+
+  [TENANCY_PATH, 'Paid up to today'],
+  [`${HOUSE_PATH}/tenancy/${books.DRAFT_CONTRACT.id}`, 'The contract is not signed'],
+  [`${TENANCY_PATH}/rent`, 'The rent is now 11,000 kr.'],
+  [`${TENANCY_PATH}/index-rise/${books.RENT_CHANGE.id}`, 'Highest new rent: 11,000 kr'],
+  [`${TENANCY_PATH}/letter/${books.RENT_CHANGE.id}`, 'Share'],
+  [`${TENANCY_PATH}/end`, 'With notice on that date, the last day is 30 June 2027.'],
+  [`${TENANCY_PATH}/extend`, 'The last day is now 31 December 2028.'],
+  [`${TENANCY_PATH}/deposit`, 'Still owed by the tenant'],
+  [`${TENANCY_PATH}/payment/${books.PAYMENT.id}`, 'Delete entry'],
+  [`${HOUSE_PATH}/other-income`, 'Electricity passed on'],
+  [`${HOUSE_PATH}/income/${books.OTHER_INCOME.id}`, 'Delete income'],
 
   ['expense', 'Recurring'],
   [`expense/${books.EXPENSE.id}`, 'Delete expense'],

@@ -88,6 +88,8 @@ const describeLetter = (change) =>
     ? { type: 'settlement', date: change.date, listBlocks: listSettlementBlocks }
     : { type: 'indexRise', date: change.indexRise.noticeDate, listBlocks: listIndexRiseBlocks };
 
+export const hasLetter = (change) => change.kind === 'settlement' || Boolean(change.indexRise);
+
 /**
  * Returns `{ document, fileName }` of the letter for `change`, an index rise or a settlement, in
  * the language of the lease. `terms` is from getTenancyTerms and `landlord` is `{ name }`.

@@ -36,7 +36,10 @@ export const SENT_CONTRACT = buildContract({
   status: 'sent',
   signingMethod: 'eid',
 });
-export const RENT_CHANGE = buildRentChange(SIGNED_CONTRACT, { date: '2027-02-01' });
+export const RENT_CHANGE = buildRentChange(SIGNED_CONTRACT, {
+  date: '2027-02-01',
+  indexRise: { oldIndex: 100, newIndex: 110, noticeDate: '2026-12-15' },
+});
 export const PAYMENT = buildPayment(SIGNED_CONTRACT);
 export const STAY = buildStay();
 export const EXPENSE = buildExpense();
