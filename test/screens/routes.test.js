@@ -29,6 +29,8 @@ const ROUTE_CASES = [
   ['settings', 'kari@example.com'],
   ['settings/profile', 'Tax rate (%)'],
   ['settings/sync', 'Everything is synced'],
+  ['settings/backup', 'Save backup'],
+  ['settings/restore', 'Choose backup file'],
   ['settings/delete-account', 'Delete account'],
 
   ['house', 'Unit type'],

@@ -14,6 +14,8 @@ const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
 const ZIP64_END_RECORD_LENGTH = 56;
+const ZIP64_EXTRA_FIELD_ID = 1;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_BYTES = 65_535;
 
 // Enough for 300,000 entries.
@@ -57,11 +59,25 @@ const locateDirectory = async (source) => {
 export const hasZipSignature = async (source) =>
   source.sizeBytes >= 4 && (await readFields(source, 0, 4)).getUint32(0) === LOCAL_HEADER.signature;
 
+/** The ZIP64 extra field holds, in this order, each value that is a placeholder in the header. */
+const readSizesAndOffset = ({ getUint16, getUint32, getUint64 }, headerIndex, extraIndex) => {
+  const values = [24, 20, 42].map((fieldOffset) => getUint32(headerIndex + fieldOffset));
+  if (!values.includes(ZIP64_PLACEHOLDER)) return values;
+
+  let index = extraIndex;
+  while (getUint16(index) !== ZIP64_EXTRA_FIELD_ID) index += 4 + getUint16(index + 2);
+  const valueIndexes = [index + 4, index + 12, index + 20];
+  return values.map((value) =>
+    value === ZIP64_PLACEHOLDER ? getUint64(valueIndexes.shift()) : value,
+  );
+};
+
 /** Returns the central directory. Archivers encode names differently, so only ASCII is reliable. */
 export const listZipEntries = async (source) => {
   const { offset, length } = await locateDirectory(source);
   if (length > MAX_DIRECTORY_BYTES) throw new RangeError(`Central directory has ${length} bytes`);
-  const { getUint16, getUint32, getText } = await readFields(source, offset, length);
+  const directory = await readFields(source, offset, length);
+  const { getUint16, getUint32, getText } = directory;
 
   const entries = [];
   let index = 0;
@@ -72,17 +88,23 @@ export const listZipEntries = async (source) => {
     const method = getUint16(index + 10);
     const isEncrypted = Boolean(getUint16(index + 8) & ENCRYPTED_FLAG);
     const nameLength = getUint16(index + 28);
+    const extraIndex = index + DIRECTORY_HEADER.length + nameLength;
+    const [sizeBytes, compressedSizeBytes, headerOffset] = readSizesAndOffset(
+      directory,
+      index,
+      extraIndex,
+    );
     entries.push({
       name: getText(index + DIRECTORY_HEADER.length, nameLength),
       method,
       isSupported: !isEncrypted && [STORED_METHOD, DEFLATE_METHOD].includes(method),
       crc32: getUint32(index + 16),
-      compressedSizeBytes: getUint32(index + 20),
-      sizeBytes: getUint32(index + 24),
-      headerOffset: getUint32(index + 42),
+      sizeBytes,
+      compressedSizeBytes,
+      headerOffset,
     });
     const extraAndCommentLength = getUint16(index + 30) + getUint16(index + 32);
-    index += DIRECTORY_HEADER.length + nameLength + extraAndCommentLength;
+    index = extraIndex + extraAndCommentLength;
   }
   return entries;
 };

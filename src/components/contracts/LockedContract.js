@@ -49,7 +49,7 @@ const LockedContract = ({ contract }) => {
         />
       )}
       <LeasePdfButton contract={contract} />
-      <AttachmentSection contract={contract} kind="scan" title={t('paperSigning.scan')} />
+      <AttachmentSection contract={contract} kind="scan" title={t('contracts.documents')} />
       <AttachmentSection contract={contract} kind="photo" title={t('contracts.photos')} />
       {actions.includes('undoPaperSigning') && <UndoPaperSigningButton contract={contract} />}
       {actions.includes('copyToDraft') && <CopyToDraftButton contract={contract} />}

@@ -57,7 +57,7 @@ const BackupScreen = () => {
         <DetailRow label={t('backup.records')} value={recordCount} />
         <DetailRow
           label={t('backup.files')}
-          value={`${fileCount} · ${formatFileSize(sizeBytes)}`}
+          value={`${fileCount} (${formatFileSize(sizeBytes)})`}
         />
         {leaseFileCount > 0 && <DetailRow label={t('backup.leases')} value={leaseFileCount} />}
       </Card>

@@ -64,8 +64,8 @@ const HousesScreen = ({ navigation }) => {
       }}
     >
       <YearSummaryCard />
-      <FilingReminder />
       <IncompleteRestoreBanner />
+      <FilingReminder />
       <TodoList />
 
       <SectionTitle title={t('houses.listTitle')}>

@@ -8,6 +8,7 @@ import {
   isRetryable,
   listSubmissionsOfForm,
 } from '../../../domain/tax/submissions';
+import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -75,6 +76,7 @@ const SubmitReturnScreen = ({ navigation, route: { params } }) => {
 
   return (
     <Screen footer={footer} scrollRef={scrollRef}>
+      <IncompleteRestoreBanner />
       <YearPicker year={year} onChange={(newYear) => navigation.setParams({ year: newYear })} />
       <AppText variant="label" color="secondary">
         {t('submit.formType')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import EmptyState from '../../components/common/EmptyState';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
@@ -52,6 +53,7 @@ const TaxScreen = ({ navigation, route }) => {
 
   return (
     <Screen>
+      <IncompleteRestoreBanner />
       <YearPicker year={year} onChange={(newYear) => navigation.setParams({ year: newYear })} />
       <TaxYearCard
         year={year}

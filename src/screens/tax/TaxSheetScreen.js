@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isFiled } from '../../../domain/tax/filingStatus';
 import { DEFAULT_FORM_TYPE } from '../../../domain/tax/payload';
 import { findSubmissionOfPayload } from '../../../domain/tax/submissions';
+import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import ErrorBanner from '../../components/common/ErrorBanner';
@@ -45,6 +46,7 @@ const TaxSheetScreen = ({ route }) => {
 
   return (
     <Screen footer={footer}>
+      <IncompleteRestoreBanner />
       {preview.blockers.length === 0 && (
         <AppText color="secondary">{t('taxSheet.instructions', { year })}</AppText>
       )}

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
@@ -89,10 +91,6 @@ describe('an intact backup', () => {
 });
 
 describe('a backup that was unpacked and zipped again', () => {
-  const emptyEntries = Object.fromEntries(
-    Array.from({ length: 65_536 }, (_, index) => [`empty-${index}`, new Uint8Array()]),
-  );
-
   test.each([
     [
       'a top directory, NFD names and resource forks',
@@ -105,8 +103,11 @@ describe('a backup that was unpacked and zipped again', () => {
     ],
     ['backslashes', () => zipSync(renameEntries((path) => `Backup/${path}`.replaceAll('/', '\\')))],
     ['re-encoded names', () => zipSync(renameEntries((path) => path.replace(/[øÅ]/g, '¢')))],
+    [
+      'ZIP64 entries, from `zip -r -fz`',
+      () => new Uint8Array(readFileSync('test/fixtures/backups/rezipped-zip64.zip')),
+    ],
     ['no compression', () => zipSync({ ...unzipSync(ZIP) }, { level: 0 })],
-    ['a ZIP64 directory', () => zipSync({ ...emptyEntries, ...unzipSync(ZIP) }, { level: 0 })],
     [
       'a byte order mark in the books file',
       () => zipSync({ ...unzipSync(ZIP), 'books.json': strToU8(`\ufeff${extractBooksFile(ZIP)}`) }),
