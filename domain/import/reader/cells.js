@@ -1,4 +1,4 @@
-// A row is `{ line, cells }`. A cell is a cleaned string or, in a workbook, a number.
+// A row is `{ line, cells, delimiter? }`. A cell is a cleaned string or, in a workbook, a number.
 
 const NEEDS_CLEANING = /[^ -~\u00a1-\u00ff]| {2}/;
 const ZERO_WIDTH_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;

@@ -3,6 +3,7 @@ import { getCell, getCellText, hasValue } from './cells.js';
 import { AMOUNT_ROLES, isStayTable } from './columnRoles.js';
 import { isKnownHeader } from './findTable.js';
 import { isDateCell } from './parseDateCell.js';
+import { createSplitAmountFinder } from './splitAmounts.js';
 
 const TOTAL_LABEL =
   /^(?:(?:del|total|slutt)?sum|(?:sub|grand )?totals?|totalt|totalbeløp|i alt|til sam(?:men|an)|saldo|balance)(?![a-zæøå])/i;
@@ -54,7 +55,7 @@ const classifyUndatedRow = (row, table) => {
   return mayBeData ? undefined : { skipCode: 'note' };
 };
 
-// An unquoted delimiter in a field, such as a decimal comma, shifts the cells after it.
+// An unquoted delimiter in a field shifts the cells after it.
 const hasExtraCells = (row, header) =>
   header.cells.length > 0 && row.cells.slice(header.cells.length).some(hasValue);
 
@@ -67,13 +68,19 @@ export const classifyRows = (table) => {
   const dateIndex = isStayTable(columns) ? columns.startDate : columns.date;
   const findSkipCode = isStayTable(columns) ? findPayoutSkipCode : findStatusSkipCode;
 
+  const isDated = (row) => {
+    const dateCell = getCell(row, dateIndex);
+    return DATE_START.test(dateCell) || isDateCell(dateCell);
+  };
+  const findSplitAmount = createSplitAmountFinder({ ...table, rows: rows.filter(isDated) });
+
   const classifyRow = (row) => {
     const skipCode = findSkipCode(row, columns);
     if (skipCode) return { skipCode };
-    const dateCell = getCell(row, dateIndex);
-    const isDated = DATE_START.test(dateCell) || isDateCell(dateCell);
-    const outcome = isDated ? undefined : classifyUndatedRow(row, table);
+    const outcome = isDated(row) ? undefined : classifyUndatedRow(row, table);
     if (outcome) return outcome;
+    const splitAmount = findSplitAmount(row);
+    if (splitAmount) return { errorCode: 'amountSplit', value: splitAmount };
     return hasExtraCells(row, header) ? { errorCode: 'tooManyCells', value: '' } : undefined;
   };
 

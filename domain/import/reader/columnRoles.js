@@ -1,8 +1,4 @@
 // `columns` maps a role of COLUMN_NAMES to a zero-based column index.
-import { COLUMN_NAMES } from './columnNames.js';
-
-const MAX_NAME_LENGTH = 60;
-const NOK_SUFFIX = /[\s_(,[]+(?:in? )?(?:nok|kr|kroner)\W*$/i;
 
 export const AMOUNT_ROLES = ['amount', 'moneyIn', 'moneyOut'];
 /** The roles that can describe a transaction. */
@@ -16,78 +12,18 @@ const TEXT_ROLES = [
   'category',
 ];
 
-/** Maps 'Beløp (kr)', 'BELOP' and 'beloep' to the same key. */
-const normalizeName = (name) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .trim()
-    .replace(NOK_SUFFIX, '')
-    .replace(/ø|oe/g, 'o')
-    .replace(/aa/g, 'a')
-    .replace(/[^a-z\d]/g, '');
-
-const indexColumnNames = () => {
-  const matchesByName = new Map();
-  for (const [role, names] of Object.entries(COLUMN_NAMES)) {
-    for (const [rank, name] of names.split(',').map(normalizeName).entries()) {
-      matchesByName.set(name, [...(matchesByName.get(name) ?? []), { role, rank }]);
-    }
-  }
-  return matchesByName;
-};
-
-const MATCHES_BY_NAME = indexColumnNames();
-
-const isName = (cell) => typeof cell === 'string' && cell !== '' && cell.length <= MAX_NAME_LENGTH;
-
-const findMatches = (cell) => (isName(cell) && MATCHES_BY_NAME.get(normalizeName(cell))) || [];
-
 export const hasAnyRole = (columns, roles) => roles.some((role) => columns[role] !== undefined);
 
 export const hasExpenseRole = (columns) => hasAnyRole(columns, ['supplier', 'category']);
-
-// "Utgift" is money out beside "Inntekt", a description beside "Beløp", and otherwise the amount.
-const resolveCostRole = (columns) => {
-  if (hasAnyRole(columns, ['moneyIn'])) return 'moneyOut';
-  if (hasAnyRole(columns, ['amount', 'moneyOut'])) return 'text';
-  return hasExpenseRole(columns) ? 'amount' : 'moneyOut';
-};
-
-/** Between equal names, 'Beløp (NOK)' precedes 'Beløp'. Returns undefined for a remaining tie. */
-const selectColumnIndex = (candidates, cells) => {
-  const bestRank = Math.min(...candidates.map(({ rank }) => rank));
-  const indexes = candidates.filter(({ rank }) => rank === bestRank).map(({ index }) => index);
-  if (indexes.length === 1) return indexes[0];
-  const nokIndexes = indexes.filter((index) => NOK_SUFFIX.test(cells[index]));
-  return nokIndexes.length === 1 ? nokIndexes[0] : undefined;
-};
-
-/** Returns the `columns` that the header `cells` name unambiguously. */
-export const matchColumns = (cells) => {
-  const candidatesByRole = {};
-  cells.forEach((cell, index) => {
-    for (const { role, rank } of findMatches(cell)) {
-      candidatesByRole[role] ??= [];
-      candidatesByRole[role].push({ index, rank });
-    }
-  });
-  const { cost, ...columns } = Object.fromEntries(
-    Object.entries(candidatesByRole)
-      .map(([role, candidates]) => [role, selectColumnIndex(candidates, cells)])
-      .filter(([, index]) => index !== undefined),
-  );
-  return cost === undefined ? columns : { [resolveCostRole(columns)]: cost, ...columns };
-};
 
 export const isStayTable = (columns) =>
   hasAnyRole(columns, ['guestName', 'confirmationCode']) &&
   hasAnyRole(columns, ['startDate', 'endDate', 'nights']);
 
 /** Returns the roles that `columns` needs before rows can be read. */
-export const listMissingRoles = (columns) => {
+export const listMissingRoles = (columns, isForStays = isStayTable(columns)) => {
   const hasRole = (...roles) => hasAnyRole(columns, roles);
-  const isPresentByRole = isStayTable(columns)
+  const isPresentByRole = isForStays
     ? {
         startDate: hasRole('startDate'),
         endDate: hasRole('endDate', 'nights'),
@@ -97,3 +33,20 @@ export const listMissingRoles = (columns) => {
     : { date: hasRole('date'), amount: hasRole(...AMOUNT_ROLES), text: hasRole(...TEXT_ROLES) };
   return Object.keys(isPresentByRole).filter((role) => !isPresentByRole[role]);
 };
+
+/** A manual mapping may omit the text: some sheets have only dates and amounts. */
+export const listMissingManualRoles = (columns, isForStays) =>
+  listMissingRoles(columns, isForStays).filter((role) => role !== 'text');
+
+/** Returns `columns` with `role` as the only role of `columnIndex`, or without `role` for null. */
+export const assignColumn = (columns, role, columnIndex) => {
+  const otherEntries = Object.entries(columns).filter(
+    ([otherRole, otherIndex]) => otherRole !== role && otherIndex !== columnIndex,
+  );
+  return Object.fromEntries(
+    columnIndex === null ? otherEntries : [...otherEntries, [role, columnIndex]],
+  );
+};
+
+/** Returns `columns` without the roles that make isStayTable true. */
+export const omitGuestRoles = ({ guestName, confirmationCode, ...columns }) => columns;

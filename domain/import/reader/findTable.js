@@ -1,6 +1,7 @@
 import { getCellText, hasValue } from './cells.js';
-import { listMissingRoles, matchColumns } from './columnRoles.js';
+import { listMissingRoles } from './columnRoles.js';
 import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
+import { matchColumns } from './matchColumns.js';
 import { isAmountCell } from './parseAmountCell.js';
 import { isDateCell } from './parseDateCell.js';
 

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 
 import { AppError } from '../../errors.js';
 import { cleanText, hasValue } from './cells.js';
-import { matchColumns } from './columnRoles.js';
 import { assertSheetRowCount, HEADER_SEARCH_ROW_COUNT } from './limits.js';
+import { matchColumns } from './matchColumns.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const HEADER_SEARCH_LENGTH = 8192;
@@ -51,7 +51,7 @@ export const parseDelimitedText = (rawText) => {
     delimitersToGuess: DELIMITERS,
     // Fast mode splits the whole text before the first step can enforce a limit.
     fastMode: false,
-    step: ({ data: fields, errors }) => {
+    step: ({ data: fields, errors, meta }) => {
       // An unbalanced quote merges the following rows into one field.
       if (errors.some(({ type }) => type === 'Quotes')) {
         throw new AppError('importQuoteUnbalanced', { line });
@@ -60,7 +60,7 @@ export const parseDelimitedText = (rawText) => {
         throw new AppError('importContentTooLarge');
       }
       const cells = fields.map(convertField);
-      if (cells.some(hasValue)) rows.push({ line, cells });
+      if (cells.some(hasValue)) rows.push({ line, cells, delimiter: meta.delimiter });
       assertSheetRowCount(rows.length);
       line += 1 + countLineBreaks(fields);
     },

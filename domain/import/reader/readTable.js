@@ -1,7 +1,7 @@
 import { AppError } from '../../errors.js';
 import { getRowText } from './cells.js';
 import { classifyRows } from './classifyRows.js';
-import { isStayTable, listMissingRoles } from './columnRoles.js';
+import { isStayTable, listMissingManualRoles, listMissingRoles } from './columnRoles.js';
 import { describeColumns, findTable } from './findTable.js';
 import { assertDataRowCount } from './limits.js';
 import { createStayReader } from './stayReader.js';
@@ -33,10 +33,9 @@ const collectOutcomes = (table, getOutcome) => {
 export const readTable = (sheetRows, answers) => {
   const table = findTable(sheetRows, answers.columns);
 
-  // A manual mapping may omit the text: some sheets have only dates and amounts.
-  const missingRoles = listMissingRoles(table.columns).filter(
-    (role) => role !== 'text' || !answers.columns,
-  );
+  const missingRoles = answers.columns
+    ? listMissingManualRoles(table.columns)
+    : listMissingRoles(table.columns);
   if (missingRoles.length > 0) return { questions: [createColumnsQuestion(table, missingRoles)] };
 
   const outcomes = classifyRows(table);

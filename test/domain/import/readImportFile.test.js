@@ -124,6 +124,39 @@ describe('rows that are not read', () => {
   });
 });
 
+describe('an unquoted comma in the amount of a comma-separated file', () => {
+  test.each([
+    ['Dato,Tekst,Beløp', '1.2.26,Lås,-499,50', '-499,50'],
+    ['Dato,Tekst,Beløp,Bilag', '1.2.26,Lås,-499,50,', '-499,50'],
+    ['Dato,Tekst,Beløp,Notat', '1.2.26,Lås,-499,50', '-499,50'],
+    ['Dato,Tekst,Beløp,Bilag', '1.2.26,Lås,1.249,9 kr,', '1.249,9 kr'],
+    ['Date,Text,Amount,Voucher', '1.2.26,Lås,-1,249.90,', '-1,249.90'],
+    ['Dato,Tekst,Inn,Ut,Bilag', '1.2.26,Lås,,499,50,', '499,50'],
+    ['Start date,Nights,Guest,Gross earnings,Ref', '02/03/2026,7,Åse,14,000.00,', '14,000.00'],
+  ])('is listed under %s in %s', async (header, row, value) => {
+    expect(await readLines([header, row])).toMatchObject({
+      rows: [],
+      unreadableRows: [{ line: 2, code: 'amountSplit', value }],
+    });
+  });
+
+  test('is listed when the rows omit their empty last cell', async () => {
+    const lines = ['Dato,Tekst,Beløp,Bilag', '1.2.26,Dør,-80', '1.2.26,Lås,-499,50'];
+    expect(await readLines(lines)).toMatchObject({
+      rows: [{ amount: -80_00 }],
+      unreadableRows: [{ line: 3, code: 'amountSplit' }],
+    });
+  });
+
+  test.each([
+    ['Dato,Tekst,Beløp,Bilag', '1.2.26,Lås,-499,50'],
+    ['Dato,Tekst,Beløp,Bilag', '1.2.26,Lås,-499.00,50,'],
+    ['Dato;Tekst;Beløp;Notat', '1.2.26;Lås;-499;50;'],
+  ])('is not assumed under %s in %s', async (header, row) => {
+    expect((await readLines([header, row])).rows).toMatchObject([{ amount: -499_00 }]);
+  });
+});
+
 describe('questions', () => {
   const twoSheetFile = createWorkbookFile(
     createRowsXml([HEADER.split(';'), ['1.2.25', 'Lås', -5]]),
