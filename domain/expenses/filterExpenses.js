@@ -3,7 +3,8 @@ import { ORE_PER_KRONE } from '../money.js';
 import { parseAmount } from '../parseAmount.js';
 import { normalizeSupplier } from './suppliers.js';
 
-const createQueryMatcher = (query, categoryLabels) => {
+/** Returns a predicate over `{ supplier, category, amount }`. */
+export const createQueryMatcher = (query, categoryLabels) => {
   const text = normalizeSupplier(query);
   if (text === '') return () => true;
 

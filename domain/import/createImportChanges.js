@@ -34,9 +34,12 @@ const DRAFT_LISTER_BY_TYPE = {
   stay: listStayDrafts,
 };
 
+/** Returns the records of a proposal that has a type, as unvalidated `{ collection, fields }`. */
+export const listDrafts = (proposal) => DRAFT_LISTER_BY_TYPE[proposal.type](proposal);
+
 const parseDrafts = (proposal, importId) => {
-  const { type, houseId, importKey } = proposal;
-  return DRAFT_LISTER_BY_TYPE[type](proposal).map(({ collection, fields }) => ({
+  const { houseId, importKey } = proposal;
+  return listDrafts(proposal).map(({ collection, fields }) => ({
     collection,
     result: RECORD_SCHEMAS[collection].safeParse({ houseId, importId, importKey, ...fields }),
   }));

@@ -1,6 +1,6 @@
 import { sortBy } from '../report/sortBy.js';
 
-const IMPORTED_COLLECTIONS = ['expenses', 'payments', 'otherIncomes', 'shortTermRentals'];
+export const IMPORTED_COLLECTIONS = ['expenses', 'payments', 'otherIncomes', 'shortTermRentals'];
 
 const createSummary = (importId, date) => ({
   importId,
@@ -40,8 +40,9 @@ export const listImports = (books) => {
   return sortBy(summariesByImportId.values(), 'lastDate', 'importId').reverse();
 };
 
-/** Returns the changes that delete every record of an import, edited ones included. */
-export const createUndoChanges = (books, importId) =>
-  listImportedRecords(books)
-    .filter(({ record }) => record.importId === importId)
-    .map(({ collection, record }) => ({ collection, record, isDelete: true }));
+/** Returns `{ collection, records }` for each collection that an import writes to. */
+export const groupImportRecords = (books, importId) =>
+  IMPORTED_COLLECTIONS.map((collection) => ({
+    collection,
+    records: books[collection].filter((record) => record.importId === importId),
+  }));

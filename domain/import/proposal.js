@@ -38,3 +38,13 @@ export const createProposal = ({
   duplicateOf,
   feeDuplicateOf,
 });
+
+/** Tells whether the proposal is a transaction that can become a payment or other income. */
+export const isMoneyIn = ({ type }) => type !== 'expense' && type !== 'stay';
+
+/** Returns 'house' or 'name' if the user must supply it before the import, and otherwise null. */
+export const getMissingField = ({ isIncluded, type, houseId, name }) => {
+  if (!isIncluded) return null;
+  if (houseId === null) return 'house';
+  return type !== 'payment' && name.trim() === '' ? 'name' : null;
+};

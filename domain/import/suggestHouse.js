@@ -23,14 +23,18 @@ const createHouseFinder = (houses) => {
 
 /**
  * Returns `suggestHouseId(row, supplierHouseId)`, which returns null if the user must choose. The
- * row's own cells precede the file's title, sheet name and file name.
+ * row's own cells precede the file's title, sheet name and file name, and then `defaultHouseId`.
  */
-export const createHouseSuggester = ({ skippedRows, sheetName, fileName }, houses) => {
+export const createHouseSuggester = (
+  { skippedRows, sheetName, fileName, defaultHouseId },
+  houses,
+) => {
   if (houses.length === 1) return () => houses[0].id;
 
   const findHouseId = createHouseFinder(houses);
   const titles = skippedRows.filter(({ code }) => code === 'title').map(({ text }) => text);
-  const fileHouseId = [titles.join(' '), sheetName, fileName].map(findHouseId).find(Boolean);
+  const fileHouseId =
+    [titles.join(' '), sheetName, fileName].map(findHouseId).find(Boolean) ?? defaultHouseId;
   return (row, supplierHouseId) => {
     // A house cell that names no known house must not fall back to another house.
     if (row.house) return findHouseId(row.house) ?? null;

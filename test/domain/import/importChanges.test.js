@@ -1,6 +1,6 @@
 import { applyChoice } from '../../../domain/import/applyChoice.js';
 import { createImportChanges } from '../../../domain/import/createImportChanges.js';
-import { createUndoChanges, listImports } from '../../../domain/import/listImports.js';
+import { groupImportRecords, listImports } from '../../../domain/import/listImports.js';
 import {
   buildAttachment,
   buildBooks,
@@ -148,12 +148,14 @@ describe('undo', () => {
     ]);
   });
 
-  test('createUndoChanges deletes only the records of that import', async () => {
+  test('groupImportRecords returns only the records of that import', async () => {
     const laterProposals = await proposeBankRows(['1.9.26;Jernia;-80'], books);
     const importedBooks = commitProposals(await createImportedBooks(), laterProposals);
-    expect(createUndoChanges(importedBooks, IMPORT_ID)).toMatchObject([
-      { collection: 'expenses', record: { amount: 499_00 }, isDelete: true },
-      { collection: 'payments', record: { amount: 10_000_00 }, isDelete: true },
+    expect(groupImportRecords(importedBooks, IMPORT_ID)).toMatchObject([
+      { collection: 'expenses', records: [{ amount: 499_00 }] },
+      { collection: 'payments', records: [{ amount: 10_000_00 }] },
+      { collection: 'otherIncomes', records: [] },
+      { collection: 'shortTermRentals', records: [] },
     ]);
   });
 });
