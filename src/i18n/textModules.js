@@ -8,6 +8,8 @@ import * as errors from './texts/errors';
 import * as expenses from './texts/expenses';
 import * as finances from './texts/finances';
 import * as houses from './texts/houses';
+import * as importReader from './texts/importReader';
+import * as imports from './texts/imports';
 import * as payments from './texts/payments';
 import * as records from './texts/records';
 import * as signing from './texts/signing';
@@ -31,6 +33,8 @@ export const TEXT_MODULES = Object.values({
   expenses,
   finances,
   houses,
+  importReader,
+  imports,
   payments,
   records,
   signing,

@@ -5,6 +5,7 @@ import { BACKUP_ROUTES } from './routes/backupRoutes';
 import { CONTRACT_ROUTES } from './routes/contractRoutes';
 import { FINANCE_ROUTES } from './routes/financeRoutes';
 import { HOUSE_ROUTES } from './routes/houseRoutes';
+import { IMPORT_ROUTES } from './routes/importRoutes';
 import { MAIN_ROUTE } from './routes/mainRoute';
 import { RECORD_ROUTES } from './routes/recordRoutes';
 import { TAX_ROUTES } from './routes/taxRoutes';
@@ -18,6 +19,7 @@ export const SIGNED_IN_ROUTES = [
   ...BACKUP_ROUTES,
   ...FINANCE_ROUTES,
   ...HOUSE_ROUTES,
+  ...IMPORT_ROUTES,
   ...RECORD_ROUTES,
   ...TAX_ROUTES,
   ...TENANCY_ROUTES,

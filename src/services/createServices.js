@@ -5,6 +5,7 @@ import { createContractService } from './contractService';
 import { createDocumentService } from './documentService';
 import { createFailedEntryService } from './failedEntryService';
 import { createHouseService } from './houseService';
+import { createImportService } from './importService';
 import { createLanguageService } from './languageService';
 import { createRecordService } from './recordService';
 import { createRecurringService } from './recurringService';
@@ -32,6 +33,7 @@ const SERVICE_FACTORIES = {
   signing: createSigningService,
   failedEntries: createFailedEntryService,
   houses: createHouseService,
+  imports: createImportService,
   recurring: createRecurringService,
   tax: createTaxService,
   tenancies: createTenancyService,

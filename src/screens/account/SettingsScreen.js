@@ -44,6 +44,12 @@ const SettingsScreen = ({ navigation }) => {
 
       <SectionTitle title={t('settings.data')} />
       <ListRow
+        icon="enter-outline"
+        title={t('import.link')}
+        subtitle={t('import.linkHint')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <ListRow
         icon="cloud-done-outline"
         title={t('sync.title')}
         subtitle={syncSummary?.text ?? t('sync.doneTitle')}

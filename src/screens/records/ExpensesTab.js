@@ -36,6 +36,11 @@ const ExpensesTab = ({ navigation, houseId }) => {
         icon="receipt-outline"
         title={t('expenses.emptyTitle')}
         message={t('expenses.emptyMessage')}
+        action={{
+          label: t('import.link'),
+          variant: 'secondary',
+          onPress: () => navigation.navigate('Import', { houseId }),
+        }}
       />
     ) : (
       <EmptyState
