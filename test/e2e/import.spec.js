@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import iconv from 'iconv-lite';
 
 import { createRowsXml, createWorkbookFile, getFixturePath } from '../domain/import/importFiles.js';
@@ -20,6 +22,8 @@ const createCsvFile = (lines) => ({
   mimeType: 'text/csv',
   buffer: iconv.encode(lines.join('\r\n'), 'windows-1252'),
 });
+
+const BANK_FILE = createCsvFile([readFileSync(getFixturePath('dnb.txt'), 'utf8')]);
 
 const chooseFile = (app, file) => app.chooseFiles('Choose a file', [file]);
 
@@ -55,7 +59,7 @@ test('imports a Windows-1252 bank file and a workbook once, and undoes them', as
 
   await test.step('import both files', async () => {
     await openImport(app);
-    await chooseFile(app, getFixturePath('dnb.txt'));
+    await chooseFile(app, BANK_FILE);
     await expect(app.getRow('Rørlegger Sæther på Ås')).toContainText('−1,249.90 kr');
     await expect(app.getRow('Husleie april')).toContainText('Rent from Ola Hansen');
     await saveImport(app, 'Import 4 rows');
@@ -73,7 +77,7 @@ test('imports a Windows-1252 bank file and a workbook once, and undoes them', as
 
   await test.step('the same file again adds nothing', async () => {
     await openImport(app);
-    await chooseFile(app, getFixturePath('dnb.txt'));
+    await chooseFile(app, BANK_FILE);
     await expect(app.getRow('Already imported')).toHaveCount(4);
     await expect(app.getButton('Nothing to import')).toBeDisabled();
   });
