@@ -140,11 +140,11 @@ test('saves the choices made for one row and for many', async ({ app, signInWith
   await app.tapButton('Leave out all');
   await app.fillFields({ 'Search the rows': '' });
   await app.getByRole('checkbox', 'Include line 6: Parkering').click();
-  await app.selectOption('Record money in as', 'Other income');
+  await selectAnswer(app, 'Other income');
   await app.tapButton('Done');
   await app.tapButton('Choose a house for 3 rows');
-  await app.getByRole('radio', 'Hytta').click();
-  await app.selectOption('Category · 2 rows', 'Maintenance');
+  await selectAnswer(app, 'Hytta');
+  await selectAnswer(app, 'Maintenance');
   await app.tapButton('Done');
   await app.tapButton('Close the file');
   await app.answerDialog('Keep editing');

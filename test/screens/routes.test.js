@@ -28,6 +28,7 @@ const ROUTE_CASES = [
 
   ['settings', 'kari@example.com'],
   ['settings/profile', 'Tax rate (%)'],
+  ['import', 'Choose a file'],
   ['settings/sync', 'Everything is synced'],
   ['settings/backup', 'Save backup'],
   ['settings/restore', 'Choose backup file'],

@@ -1,37 +1,33 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { COLUMN, SPACING } from '../../theme/tokens';
 import ModalScreen from './ModalScreen';
-import OptionRow from './OptionRow';
+import OptionGroup from './OptionGroup';
 
 /** One choice among many `{ value, label, description? }` options. */
 const OptionListModal = ({ title, options, value, onChange, onClose }) => {
-  const selectOption = (option) => {
+  const selectValue = (newValue) => {
     onClose();
-    onChange(option.value);
+    onChange(newValue);
   };
 
   return (
     <ModalScreen title={title} onClose={onClose}>
       <ScrollView>
-        <View role="radiogroup" aria-label={title} style={styles.list}>
-          {options.map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              label={option.label}
-              description={option.description}
-              isSelected={option.value === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </View>
+        <OptionGroup
+          label={title}
+          options={options}
+          value={value}
+          onChange={selectValue}
+          style={styles.list}
+        />
       </ScrollView>
     </ModalScreen>
   );
 };
 
 const styles = StyleSheet.create({
-  list: { ...COLUMN, padding: SPACING.page, gap: SPACING.inline },
+  list: { ...COLUMN, padding: SPACING.page },
 });
 
 export default OptionListModal;

@@ -1,11 +1,9 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import { SPACING } from '../../theme/tokens';
 import AppText from '../common/AppText';
-import OptionRow from '../common/OptionRow';
+import OptionGroup from '../common/OptionGroup';
 import SectionTitle from '../common/SectionTitle';
 import QuestionLayout from './QuestionLayout';
 
@@ -30,16 +28,15 @@ const ChoiceQuestions = ({ flow }) => {
       <Fragment key={id}>
         <SectionTitle title={title} />
         <AppText color="secondary">{t(`importQuestions.hints.${type}`, { line })}</AppText>
-        <View role="radiogroup" aria-label={title} style={styles.options}>
-          {options.map((option) => (
-            <OptionRow
-              key={option.answer}
-              isSelected={answers[id] === option.answer}
-              onPress={() => setAnswers({ ...answers, [id]: option.answer })}
-              {...getOptionTexts(type, option)}
-            />
-          ))}
-        </View>
+        <OptionGroup
+          label={title}
+          options={options.map((option) => ({
+            value: option.answer,
+            ...getOptionTexts(type, option),
+          }))}
+          value={answers[id]}
+          onChange={(answer) => setAnswers({ ...answers, [id]: answer })}
+        />
       </Fragment>
     );
   };
@@ -54,7 +51,5 @@ const ChoiceQuestions = ({ flow }) => {
     </QuestionLayout>
   );
 };
-
-const styles = StyleSheet.create({ options: { gap: SPACING.inline } });
 
 export default ChoiceQuestions;

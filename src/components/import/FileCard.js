@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -9,14 +8,12 @@ import DetailRow from '../common/DetailRow';
 import Row from '../common/Row';
 import SwitchRow from '../form/SwitchRow';
 import FileHeading from './FileHeading';
-import OmittedRowsModal from './OmittedRowsModal';
 import OtherSheetButton from './OtherSheetButton';
 
 /** How the file was read, and the `totals` that importing it would add. */
-const FileCard = ({ flow, totals }) => {
+const FileCard = ({ flow, totals, onShowOmitted }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const [modalProps, setModalProps] = useState(null);
   const { fileName, sheetName, otherSheetNames, kind, columns, rows, unreadableRows, skippedRows } =
     flow.file;
   const details = [
@@ -64,7 +61,7 @@ const FileCard = ({ flow, totals }) => {
             <Button
               variant="text"
               label={skippedTitle}
-              onPress={() => setModalProps({ title: skippedTitle, rows: skippedRows })}
+              onPress={() => onShowOmitted({ title: skippedTitle, rows: skippedRows })}
             />
           )}
         </Row>
@@ -76,11 +73,10 @@ const FileCard = ({ flow, totals }) => {
           message={t('importRows.unreadableMessage')}
           action={{
             label: t('importRows.showReasons'),
-            onPress: () => setModalProps({ title: unreadableTitle, rows: unreadableRows }),
+            onPress: () => onShowOmitted({ title: unreadableTitle, rows: unreadableRows }),
           }}
         />
       )}
-      {modalProps && <OmittedRowsModal {...modalProps} onClose={() => setModalProps(null)} />}
     </>
   );
 };

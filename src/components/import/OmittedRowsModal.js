@@ -6,7 +6,10 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import ModalScreen from '../common/ModalScreen';
 
-/** Lists a file's `unreadableRows` or `skippedRows`, each with its line and reason. */
+/**
+ * Lists a file's `unreadableRows` or `skippedRows`, each with its line and reason. Render it outside
+ * any FlatList: a nested list does not scroll, even in a modal.
+ */
 const OmittedRowsModal = ({ title, rows, onClose }) => {
   const { t } = useTranslation();
 

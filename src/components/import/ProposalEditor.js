@@ -8,11 +8,10 @@ import { COLUMN, SPACING } from '../../theme/tokens';
 import Button from '../common/Button';
 import ChipGroup from '../common/ChipGroup';
 import ModalScreen from '../common/ModalScreen';
-import SelectBox from '../form/SelectBox';
 import SwitchRow from '../form/SwitchRow';
 import TextBox from '../form/TextBox';
 import LabelledInput from './LabelledInput';
-import MoneyInBox from './MoneyInBox';
+import MoneyInOptions from './MoneyInOptions';
 import ProposalCard from './ProposalCard';
 import ReasonBanner from './ReasonBanner';
 
@@ -64,6 +63,7 @@ const ProposalEditor = ({ proposals, onChange, onClose }) => {
         contentContainerStyle={styles.content}
       >
         {onlyProposal && <ProposalCard proposal={onlyProposal} />}
+        {onlyProposal && <ReasonBanner proposal={onlyProposal} />}
         {nameProps?.value !== undefined && (
           <LabelledInput
             Input={TextBox}
@@ -73,8 +73,7 @@ const ProposalEditor = ({ proposals, onChange, onClose }) => {
             {...nameProps}
           />
         )}
-        {onlyProposal && <ReasonBanner proposal={onlyProposal} />}
-        {typeProps && <LabelledInput Input={MoneyInBox} onChange={onChange} {...typeProps} />}
+        {typeProps && <LabelledInput Input={MoneyInOptions} onChange={onChange} {...typeProps} />}
         {houseProps && houseOptions.length > 1 && (
           <LabelledInput
             Input={ChipGroup}
@@ -85,7 +84,8 @@ const ProposalEditor = ({ proposals, onChange, onClose }) => {
         )}
         {categoryProps && (
           <LabelledInput
-            Input={SelectBox}
+            Input={ChipGroup}
+            hint={categoryOptions.find(({ value }) => value === categoryProps.value)?.description}
             options={categoryOptions}
             onChange={(category) => onChange({ action: 'setCategory', category })}
             {...categoryProps}

@@ -9,6 +9,7 @@ import ListScreen from '../../components/common/ListScreen';
 import BulkActions from '../../components/import/BulkActions';
 import FileCard from '../../components/import/FileCard';
 import ImportFooter from '../../components/import/ImportFooter';
+import OmittedRowsModal from '../../components/import/OmittedRowsModal';
 import ProposalEditor from '../../components/import/ProposalEditor';
 import ProposalFilters from '../../components/import/ProposalFilters';
 import ProposalRow from '../../components/import/ProposalRow';
@@ -20,6 +21,7 @@ const PreviewStep = ({ flow }) => {
   const { proposals, changeRows } = flow;
   const [filters, setFilters] = useState(NO_FILTERS);
   const [editedLines, setEditedLines] = useState(null);
+  const [omittedList, setOmittedList] = useState(null);
   const deferredFilters = useDeferredValue(filters);
   const summary = useMemo(() => summarizeProposals(proposals), [proposals]);
   const matches = useMemo(
@@ -45,7 +47,7 @@ const PreviewStep = ({ flow }) => {
 
   const header = (
     <>
-      <FileCard flow={flow} totals={summary.totals} />
+      <FileCard flow={flow} totals={summary.totals} onShowOmitted={setOmittedList} />
       {proposals.length > 1 && <ProposalFilters filters={filters} onChange={setFilters} />}
       {matches.length > 1 && (
         <BulkActions proposals={matches} onChange={changeRows} onEdit={setEditedLines} />
@@ -85,6 +87,7 @@ const PreviewStep = ({ flow }) => {
         emptyState={emptyState}
         footer={<ImportFooter flow={flow} {...getMainAction()} />}
       />
+      {omittedList && <OmittedRowsModal {...omittedList} onClose={() => setOmittedList(null)} />}
       {editedLines && (
         <ProposalEditor
           proposals={filterByLines(proposals, editedLines)}

@@ -48,6 +48,7 @@ const StartStep = ({ flow }) => {
           icon={icon}
           title={t(`import.kinds.${kind}`)}
           subtitle={t(`import.kindHints.${kind}`)}
+          onPress={flow.pickFile}
         />
       ))}
       <AppText variant="meta" color="secondary">

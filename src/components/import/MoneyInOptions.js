@@ -4,10 +4,10 @@ import { sortBy } from '../../../domain/report/sortBy';
 import { isSigned } from '../../../domain/tenancy/terms';
 import { useBooks } from '../../hooks/useBooks';
 import { useFormat } from '../../hooks/useFormat';
-import SelectBox from '../form/SelectBox';
+import OptionGroup from '../common/OptionGroup';
 
 /** `value` is a contract's id or 'otherIncome'. `onChange` receives a choice for applyChoice. */
-const MoneyInBox = ({ label, value, onChange }) => {
+const MoneyInOptions = ({ label, value, onChange }) => {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const { contracts, houses } = useBooks();
@@ -33,7 +33,7 @@ const MoneyInBox = ({ label, value, onChange }) => {
   ];
 
   return (
-    <SelectBox
+    <OptionGroup
       label={label}
       options={options}
       value={value}
@@ -42,4 +42,4 @@ const MoneyInBox = ({ label, value, onChange }) => {
   );
 };
 
-export default MoneyInBox;
+export default MoneyInOptions;
