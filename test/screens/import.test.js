@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadFixture } from '../domain/import/importFiles.js';
 import { buildBooks } from '../support/books.js';
@@ -12,8 +12,13 @@ import {
 
 const STEP_DURATION_MS = 100;
 
+// pressButton awaits the handler, which here waits for a timer.
+const startStep = (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+};
+
 const runStep = async (buttonName) => {
-  await pressButton(buttonName);
+  startStep(buttonName);
   await advanceTime(STEP_DURATION_MS);
 };
 
@@ -37,7 +42,7 @@ test('the preview and the editor are valid native trees', async () => {
 
 test('an unticked row is not imported', async () => {
   await openPreview();
-  await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Include line 4: Jernvare AS' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Include line 4: Jernvare AS' }));
   await runStep('Import 2 rows');
 
   expect(screen.getByText('15 Apr 2026 – 2 May 2026')).toBeVisible();
@@ -45,7 +50,7 @@ test('an unticked row is not imported', async () => {
 
 test('saving shows its progress', async () => {
   await openPreview();
-  await pressButton('Import 3 rows');
+  startStep('Import 3 rows');
 
   expect(screen.getByRole('progressbar', { name: 'Checking the rows' })).toBeVisible();
 });
