@@ -5,6 +5,7 @@ import { createIconFont } from './createIconFont.js';
 
 const SOURCE_BY_FILE_NAME = {
   'index.html': '../assets/index.html',
+  'serviceWorker.js': '../assets/serviceWorker.js',
   'pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs-wasm': 'pdfjs-dist/wasm',
 };

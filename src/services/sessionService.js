@@ -10,7 +10,7 @@ const TODAY_CHECK_INTERVAL_MS = 60_000;
 
 /** Keeps the store in step with the signed-in user, the connection and the date. */
 export const createSessionService = ({ adapters, store, sync }) => {
-  const { auth, clock, connectivity, keyValueStore } = adapters;
+  const { appFiles, auth, clock, connectivity, keyValueStore } = adapters;
   const runExclusively = pLimit(1);
 
   // The id is stored, so this also runs when a sign-in is revoked while the app is closed.
@@ -32,6 +32,8 @@ export const createSessionService = ({ adapters, store, sync }) => {
     sync.stop();
     store.dispatch(userChanged(user));
     openBooks();
+    // This fails without a connection, and then runs again at the next start.
+    if (user) appFiles.keepForOfflineUse().catch(() => {});
   };
 
   const handleConnectivity = (isOnline) => {

@@ -51,6 +51,27 @@ test('an open app syncs when the connection returns, and another device sees it'
   await expect(laptop.getRow('Maxbo')).toContainText('499 kr');
 });
 
+test('the app opens in airplane mode with its queued records', async ({
+  app,
+  page,
+  signInWithBooks,
+}) => {
+  await signInWithBooks();
+  await expect
+    .poll(() =>
+      page.evaluate(async () =>
+        Boolean(navigator.serviceWorker.controller && (await caches.match('/'))),
+      ),
+    )
+    .toBe(true);
+  await app.setOffline(true);
+  await addExpense(app, { supplier: 'Maxbo', amount: '499' });
+  await page.goto('/');
+  await openHouse(app, { tab: 'Expenses' });
+
+  await expect(app.getRow('Maxbo')).toContainText('Not synced');
+});
+
 test('adding a house offline shows the toast and keeps the form', async ({
   app,
   signInWithBooks,

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
+import { appFiles } from './appFiles';
 import { connectivity } from './connectivity';
 import { createDeviceFiles } from './deviceFiles';
 import { filePicker } from './filePicker';
@@ -12,6 +13,7 @@ import { pdfRenderer } from './pdfRenderer';
 import { sharing } from './sharing';
 
 export const createDeviceAdapters = () => ({
+  appFiles,
   clipboard: { copyText: setStringAsync },
   clock: { now: () => new Date() },
   connectivity,

@@ -1,6 +1,8 @@
 // In-memory versions of the device's ports. Set `isFull` on a store to make its writes fail.
 import { randomUUID } from 'node:crypto';
 
+import { appFiles } from '../../../src/adapters/device/appFiles.js';
+
 const assertHasSpace = ({ isFull }) => {
   if (isFull) throw new Error('No space left on device');
 };
@@ -63,6 +65,7 @@ export const createMemoryConnectivity = () => {
 };
 
 export const createMemoryDeviceAdapters = () => ({
+  appFiles,
   clock: { now: () => new Date() },
   connectivity: createMemoryConnectivity(),
   createId: randomUUID,
