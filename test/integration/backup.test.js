@@ -2,6 +2,7 @@ import { createFileBytes } from '../support/backupBooks.js';
 import {
   downloadAllFiles,
   encodeAndSort,
+  openBackupDevice,
   openDeviceWithBooks,
   restoreBackup,
   saveBackup,
@@ -9,7 +10,9 @@ import {
 import { readBackupZip } from '../support/backupZips.js';
 import { buildAttachment, buildBooks, buildExpense, buildRecurringRule } from '../support/books.js';
 import { buildDraft, closeDevices } from '../support/device.js';
-import { db, seedRecords } from '../support/emulator.js';
+import { callAs, createLandlord, db, seedRecords } from '../support/emulator.js';
+import { createSentCase, signAs } from '../support/emulator/signingCases.js';
+import { buildFourHouseBooks, prepareReturn } from '../support/taxBooks.js';
 
 afterEach(closeDevices);
 
@@ -113,3 +116,27 @@ test('a record that another device has just saved is backed up', async () => {
   await seedRecords(device.landlord.userId, 'expenses', [expense]);
   expect((await readBackupZip(await saveBackup(device))).books.expenses).toEqual([expense]);
 });
+
+test('a lease that both parties signed with e-ID returns with both its PDFs', async () => {
+  const signingCase = await createSentCase();
+  await signAs(signingCase, 'landlord', 'tenant');
+  const device = await openBackupDevice(signingCase.landlord);
+  const signedBytes = await device.adapters.mediaStore.get(device.books.contracts[0].signedPdfKey);
+  const otherDevice = await restoreIntoNewAccount(await saveBackup(device));
+  expect(await downloadAllFiles(otherDevice)).toEqual(
+    encodeAndSort([signingCase.pdfBytes, signedBytes]),
+  );
+});
+
+test.each(['rental_attachment', 'tax_return_income'])(
+  'a %s that the portal accepted returns as filed by hand',
+  async (formType) => {
+    const landlord = await createLandlord(buildFourHouseBooks());
+    const previewedPayload = prepareReturn(landlord.books, { formType }).payload;
+    await callAs(landlord, 'submitToTaxPortal', { year: 2026, formType, previewedPayload });
+    const { books } = await restoreIntoNewAccount(
+      await saveBackup(await openBackupDevice(landlord)),
+    );
+    expect(books.submissions).toMatchObject([{ year: 2026, formType, status: 'filed_by_hand' }]);
+  },
+);

@@ -16,12 +16,14 @@ const createMemorySharing = () => {
   };
 };
 
+export const openBackupDevice = (landlord) =>
+  openDevice(landlord, { fileReader, sharing: createMemorySharing() });
+
 /** Returns a device, with `landlord`, of a new user whose server data is `books` and their files. */
 export const openDeviceWithBooks = async (books) => {
   const landlord = await createLandlord(books);
   await seedFiles(landlord, createFilesOf(landlord.books));
-  const device = await openDevice(landlord, { fileReader, sharing: createMemorySharing() });
-  return Object.assign(device, { landlord });
+  return Object.assign(await openBackupDevice(landlord), { landlord });
 };
 
 /** Returns the bytes of the shared ZIP. */
