@@ -1,4 +1,4 @@
-import { filetypemime as detectMimeTypes } from 'magic-bytes.js';
+import { filetypemime as detectMimeTypes, register as registerSignature } from 'magic-bytes.js';
 
 import { AppError } from '../errors.js';
 import { MAX_FILE_BYTES } from '../schemas/attachment.js';
@@ -15,6 +15,10 @@ export const EXTENSION_BY_MIME = { [PDF_MIME]: '.pdf', 'image/jpeg': '.jpg', 'im
 // Web shops often send a byte order mark or a blank line before a PDF, and PDF readers accept it.
 const PADDING_BYTES = [0xef, 0xbb, 0xbf, 0x09, 0x0a, 0x0d, 0x20];
 const HEADER_BYTES = 1024;
+
+// magic-bytes.js lacks "ftypheix", the brand of a phone's 10-bit HEIC photos, at offset 4.
+const HEIX_SIGNATURE = ['0x66', '0x74', '0x79', '0x70', '0x68', '0x65', '0x69', '0x78'];
+registerSignature('heif', HEIX_SIGNATURE, { mime: 'image/heif', extension: 'heic' }, 4);
 
 /** Runs before the file is read, so that a huge file is refused at once. */
 export const assertFileSize = ({ name, sizeBytes }) => {

@@ -3,7 +3,11 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { sharing } from '../../src/adapters/device/sharing.js';
-import { listFiles, resetFileSystem } from '../support/doubles/expoFileSystem.js';
+import {
+  listFiles,
+  resetFileSystem,
+  truncateNextWrite,
+} from '../support/doubles/expoFileSystem.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.useFakeTimers();
@@ -25,6 +29,12 @@ describe('shareFile', () => {
       dialogTitle: 'Lease.pdf',
     });
     expect(await getSharedFile().bytes()).toEqual(Uint8Array.of(1, 2, 3));
+  });
+
+  test('shares nothing when a full disk truncates the file', async () => {
+    truncateNextWrite();
+    await expect(sharing.shareFile(LEASE_FILE)).rejects.toThrow('size is 1, expected 3');
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 
   test.each([

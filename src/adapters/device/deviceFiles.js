@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { appendBytes } from './appendBytes';
+
 /** Files are addressed by name, because iOS moves the document directory on every app update. */
 export const createDeviceFiles = (directoryName) => {
   const directory = new Directory(Paths.document, directoryName);
@@ -12,8 +14,9 @@ export const createDeviceFiles = (directoryName) => {
     put: async (name, bytes) => {
       directory.create({ idempotent: true });
       // A write that is interrupted must not leave a truncated file under the final name.
-      const temporaryFile = new File(Paths.cache, `${directoryName}-${name}`);
-      temporaryFile.write(bytes);
+      const temporaryFile = new File(Paths.cache, `${directoryName}-${name}.partial`);
+      temporaryFile.create({ overwrite: true });
+      appendBytes(temporaryFile, bytes);
       temporaryFile.moveSync(new File(directory, name), { overwrite: true });
     },
     get: async (name) => findFile(name)?.bytes() ?? null,

@@ -1,5 +1,6 @@
 // Each method resolves to a list of { name, uri, file }, which is empty when the user cancels.
 // `file` has Blob's `size`, `arrayBuffer()` and `stream()`.
+import { lightFormat } from 'date-fns/lightFormat';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -10,11 +11,15 @@ import { AppError } from '../../../domain/errors';
 
 const createPickedFile = (name, uri) => ({ name, uri, file: new File(uri) });
 
+// The image picker's own names are UUIDs, and the name is shown in the viewer and in a backup.
+const createPhotoName = (index) =>
+  `IMG_${lightFormat(new Date(), 'yyyyMMdd_HHmmss')}_${index + 1}.jpg`;
+
 const convertImageResponse = ({ assets = [], errorCode, errorMessage }) => {
   if (errorCode === 'permission' || errorCode === 'camera_unavailable')
     throw new AppError('cameraDenied');
   if (errorCode) throw new AppError('imageUnreadable', {}, { cause: errorMessage });
-  return assets.map(({ fileName, uri }) => createPickedFile(fileName, uri));
+  return assets.map(({ uri }, index) => createPickedFile(createPhotoName(index), uri));
 };
 
 // On iOS the image picker shows a black preview instead of reporting a denial. Android opens the
@@ -30,7 +35,12 @@ export const filePicker = {
 
   pickImages: async ({ maxCount }) =>
     convertImageResponse(
-      await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount }),
+      await launchImageLibrary({
+        mediaType: 'photo',
+        selectionLimit: maxCount,
+        // Otherwise iOS may return the original in a format such as RAW.
+        assetRepresentationMode: 'compatible',
+      }),
     ),
 
   pickFiles: async ({ mimeTypes = ['*/*'], isMultiple = false } = {}) => {

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 
 import { File, Paths } from 'expo-file-system';
 
-const SIGNATURES = { jpeg: '\xff\xd8\xff\xe0', heic: '\0\0\0\x18ftypheic' };
+const SIGNATURES = {
+  jpeg: '\xff\xd8\xff\xe0',
+  heic: '\0\0\0\x18ftypheic',
+  heix: '\0\0\0\x18ftypheix',
+};
 
 /** The native objects that have been created and not released. */
 export const liveObjects = new Set();

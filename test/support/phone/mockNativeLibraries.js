@@ -24,6 +24,7 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => require('../doubles/expoImageManipulator.js'));
 jest.mock('expo-sqlite/kv-store', () => require('../doubles/expoKeyValueStore.js'));
 jest.mock('react-native-image-picker', () => ({

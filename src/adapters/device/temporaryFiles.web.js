@@ -1,0 +1,2 @@
+// A browser releases picked files and object URLs with the page.
+export const removeTemporaryFiles = async () => {};
