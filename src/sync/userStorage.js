@@ -3,7 +3,7 @@ import { throwStorageError } from './throwStorageError';
 // Raise this, and migrate the old keys, when the shape of a stored value changes.
 const STORAGE_FORMAT = 1;
 
-const parseJsonOrNull = (text) => {
+export const parseJsonOrNull = (text) => {
   try {
     return JSON.parse(text);
   } catch {

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createDeviceAdapters } from '../../../src/adapters/device/createDeviceAdapters.js';
@@ -30,7 +30,16 @@ export const renderApp = async (path, adapters = createScreenAdapters()) => {
   return adapters;
 };
 
-export const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
+export const closeApp = async () => {
+  await screen.unmountAsync();
+  runtime.stop();
+};
+
+// fireEventAsync would await the handler, which may be waiting for a dialog or a timer.
+export const pressButton = (name) =>
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
 
 export const fillField = (label, text) =>
   fireEventAsync.changeText(screen.getByLabelText(label), text);
