@@ -1,4 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import Dialog from '../components/common/Dialog';
 
@@ -15,6 +16,7 @@ export const DialogProvider = ({ children }) => {
 
   const dialog = useMemo(() => {
     const choose = async (question) => {
+      Keyboard.dismiss();
       const answer = await new Promise((resolve) =>
         setDialogProps({ ...question, onAnswer: resolve }),
       );

@@ -47,7 +47,11 @@ const AttachmentsField = ({ label, editor }) => {
           />
         ))}
         {isPreparing && (
-          <ActivityIndicator color={colors.accent} aria-label={t('attachments.preparing')} />
+          <ActivityIndicator
+            color={colors.accent}
+            accessible
+            accessibilityLabel={t('attachments.preparing')}
+          />
         )}
       </Row>
       {editor.isCameraDenied && <Banner message={t('errors.cameraDenied')} />}

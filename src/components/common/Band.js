@@ -4,6 +4,8 @@ import { createThemedStyles } from '../../theme/themedStyles';
 import { COLUMN, SPACING } from '../../theme/tokens';
 
 const OVERLAP = 64;
+// iOS shows the area above the content when the user pulls it down.
+const OVERSCROLL_HEIGHT = 600;
 
 /** The blue band at the top of a screen. The first card below it overlaps its lower edge. */
 const Band = ({ children }) => {
@@ -16,7 +18,13 @@ const Band = ({ children }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  band: { backgroundColor: colors.band, paddingBottom: OVERLAP, marginBottom: -OVERLAP },
+  band: {
+    backgroundColor: colors.band,
+    paddingTop: OVERSCROLL_HEIGHT,
+    marginTop: -OVERSCROLL_HEIGHT,
+    paddingBottom: OVERLAP,
+    marginBottom: -OVERLAP,
+  },
   content: { ...COLUMN, paddingHorizontal: SPACING.page },
 }));
 

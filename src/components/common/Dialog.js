@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { createThemedStyles } from '../../theme/themedStyles';
 import { RAISED } from '../../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
+import DialogLayer from './DialogLayer';
 
 const Dialog = ({ title, message, options, cancelLabel, onAnswer }) => {
   const { t } = useTranslation();
@@ -13,13 +14,7 @@ const Dialog = ({ title, message, options, cancelLabel, onAnswer }) => {
   const cancel = () => onAnswer(null);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <DialogLayer label={title} onRequestClose={cancel}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.center}>
         <Card style={styles.dialog}>
           <AppText role="heading" aria-level={2} variant="section">
@@ -32,7 +27,7 @@ const Dialog = ({ title, message, options, cancelLabel, onAnswer }) => {
           <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
         </Card>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 };
 

@@ -12,7 +12,12 @@ const LoadingState = ({ message }) => {
 
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
+      <ActivityIndicator
+        size="large"
+        color={colors.accent}
+        accessible
+        accessibilityLabel={t('common.loading')}
+      />
       {Boolean(message) && <AppText color="secondary">{message}</AppText>}
     </View>
   );

@@ -13,7 +13,7 @@ const OptionListModal = ({ title, options, value, onChange, onClose }) => {
 
   return (
     <ModalScreen title={title} onClose={onClose}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <OptionGroup
           label={title}
           options={options}

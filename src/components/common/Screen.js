@@ -5,9 +5,9 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import ScreenFrame from './ScreenFrame';
 
 /** A scrolling screen. `band` spans the full width above the content column. */
-const Screen = ({ band, footer, floatingAction, scrollRef, children }) => (
+const Screen = ({ band, footer, floatingAction, scrollRef, scrollViewProps, children }) => (
   <ScreenFrame footer={footer} floatingAction={floatingAction}>
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollViewProps}>
       {band}
       <View style={[styles.content, floatingAction && styles.clearance]}>{children}</View>
     </ScrollView>

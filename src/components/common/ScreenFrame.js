@@ -15,12 +15,14 @@ const ScreenFrame = ({ footer, floatingAction, children }) => {
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      // The keyboard covers the home bar, so it may cover the inset too.
+      keyboardVerticalOffset={headerHeight - bottomInset}
       style={styles.page}
     >
       <View style={styles.page}>
@@ -28,7 +30,7 @@ const ScreenFrame = ({ footer, floatingAction, children }) => {
         {floatingAction && <FloatingButton {...floatingAction} />}
       </View>
       <SyncBar />
-      <View style={[footer && styles.footerBar, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+      <View style={[footer && styles.footerBar, { paddingBottom: bottomInset }]}>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

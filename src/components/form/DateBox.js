@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -16,23 +16,25 @@ const DateBox = ({ label, value, onChange, hasError, isClearable = false }) => {
   const { formatLongDay, language } = useFormat();
   const colors = useColors();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
-  // iOS shows a calendar in the form and reports every step. Android's dialog reports the result.
-  const isInline = Platform.OS === 'ios';
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
-  const togglePicker = () => {
-    // The inline calendar sends no event for the day that it opens on.
-    if (isInline && !value) onChange(today);
-    setIsOpen(!isOpen);
+  const pickerProps = {
+    mode: 'date',
+    value: convertDayToDate(value || today),
+    onValueChange: (event, date) => onChange(convertDateToDay(date)),
   };
 
-  const handleValueChange = (event, date) => {
-    setIsOpen(isInline);
-    onChange(convertDateToDay(date));
+  // As a component, Android's dialog would reset its selection on every render of the form.
+  const openAndroidDialog = () => DateTimePickerAndroid.open(pickerProps);
+
+  const toggleIosCalendar = () => {
+    // The calendar sends no event for the day that it opens on.
+    if (!value) onChange(today);
+    setIsCalendarOpen(!isCalendarOpen);
   };
 
   const clearDate = () => {
-    setIsOpen(false);
+    setIsCalendarOpen(false);
     onChange('');
   };
 
@@ -43,17 +45,14 @@ const DateBox = ({ label, value, onChange, hasError, isClearable = false }) => {
         valueLabel={value ? formatLongDay(value) : undefined}
         icon="calendar-outline"
         hasError={hasError}
-        onPress={togglePicker}
+        onPress={Platform.OS === 'ios' ? toggleIosCalendar : openAndroidDialog}
       />
-      {isOpen && (
+      {isCalendarOpen && (
         <DateTimePicker
-          mode="date"
-          display={isInline ? 'inline' : 'default'}
+          display="inline"
           locale={language}
           accentColor={colors.primary}
-          value={convertDayToDate(value || today)}
-          onValueChange={handleValueChange}
-          onDismiss={() => setIsOpen(false)}
+          {...pickerProps}
         />
       )}
       {isClearable && Boolean(value) && (

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { ScrollToFieldContext } from '../../context/ScrollToFieldContext';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { SPACING } from '../../theme/tokens';
 import Button from '../common/Button';
 import ErrorBanner from '../common/ErrorBanner';
@@ -12,6 +13,7 @@ import Screen from '../common/Screen';
 const FormScreen = ({ form, submitLabel, band, children }) => {
   const scrollRef = useRef(null);
   const fieldsRef = useRef(null);
+  const scrollViewProps = useFocusedInputScroll(scrollRef);
 
   const scrollToField = (fieldView) =>
     fieldView?.measureLayout(fieldsRef.current, (x, y) => scrollRef.current?.scrollTo({ y }));
@@ -26,7 +28,7 @@ const FormScreen = ({ form, submitLabel, band, children }) => {
   return (
     <FormProvider {...form}>
       <ScrollToFieldContext value={scrollToField}>
-        <Screen band={band} footer={footer} scrollRef={scrollRef}>
+        <Screen band={band} footer={footer} scrollRef={scrollRef} scrollViewProps={scrollViewProps}>
           <View ref={fieldsRef} collapsable={false} style={styles.fields}>
             {children}
           </View>

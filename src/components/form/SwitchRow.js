@@ -24,7 +24,8 @@ const SwitchRow = ({ label, hint, value, onChange }) => {
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={Boolean(value)}
         onValueChange={onChange}
         trackColor={{ false: colors.controlBorder, true: colors.accent }}

@@ -4,11 +4,12 @@ import { screen } from '@testing-library/react-native';
 // An icon whose name is not in the font is drawn as this character.
 const MISSING_GLYPH = '?';
 
+const SWITCH_TYPES = ['RCTSwitch', 'AndroidSwitch'];
+
 const isHostElement = (element) => typeof element.type === 'string';
 
 const isControl = ({ type, props }) =>
-  ['TextInput', 'RCTSwitch', 'AndroidSwitch'].includes(type) ||
-  Boolean(props.accessible && props.onClick);
+  ['TextInput', ...SWITCH_TYPES].includes(type) || Boolean(props.accessible && props.onClick);
 
 const listHostDescendants = (element) =>
   element.findAll((descendant) => descendant !== element && isHostElement(descendant));
@@ -30,6 +31,8 @@ const findProblem = (element) => {
   // VoiceOver treats an accessible view as one element and cannot focus its children.
   if (element.props.accessible && listHostDescendants(element).some(isControl))
     return `"${describeElement(element)}" is accessible and contains another control`;
+  if (SWITCH_TYPES.includes(element.type) && !element.props.accessibilityLabel)
+    return 'A Switch has no accessibilityLabel';
   return null;
 };
 
