@@ -4,6 +4,7 @@ import { getPorts } from '../settings';
 import { createEmulatorAdapters } from './emulatorAdapters';
 import { createLocalMediaStore } from './localMediaStore';
 import { mockGoogleIdentity } from './mockGoogleIdentity';
+import { registerLocalFiles } from './registerLocalFiles';
 
 export const createDevAdapters = () => {
   const ports = getPorts(process.env.EXPO_PUBLIC_PORT_OFFSET);
@@ -12,7 +13,9 @@ export const createDevAdapters = () => {
     ...createEmulatorAdapters({ ports, persistence: authPersistence }),
     googleIdentity: mockGoogleIdentity,
   };
-  if (process.env.EXPO_PUBLIC_MEDIA_STORE === 'local')
-    adapters.mediaStore = createLocalMediaStore();
+  if (process.env.EXPO_PUBLIC_MEDIA_STORE === 'local') {
+    const { functions } = adapters;
+    adapters.mediaStore = registerLocalFiles(createLocalMediaStore(), { functions, ports });
+  }
   return adapters;
 };

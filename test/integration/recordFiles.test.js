@@ -1,5 +1,8 @@
+import { registerLocalFiles } from '../../dev/app/registerLocalFiles.js';
+import { PORTS } from '../../dev/environment.js';
 import { buildBooks, buildExpense, buildHouse, createId } from '../support/books.js';
 import { buildDraft, closeDevices, openDevice } from '../support/device.js';
+import { createMemoryDeviceFiles } from '../support/doubles/memoryDevice.js';
 import { createLandlord, listRecords, readDocument, waitUntil } from '../support/emulator.js';
 
 const draft = buildDraft();
@@ -51,4 +54,19 @@ test('an expense that is moved to another house keeps its receipt', async () => 
   const { books, services } = await openDevice(landlord);
   expect(books).toMatchObject({ expenses: [{ houseId }], attachments: [{ houseId }] });
   expect(await services.attachments.getBytes(books.attachments[0])).toEqual(draft.bytes);
+});
+
+test("the server accepts an attachment whose file is in the dev app's local store", async () => {
+  const { functions } = device.adapters;
+  device.adapters.mediaStore = registerLocalFiles(createMemoryDeviceFiles(), {
+    functions,
+    ports: PORTS,
+  });
+  await device.restartApp();
+
+  await device.services.records.saveRecord('expenses', expense, { added: [buildDraft()] });
+  await device.waitUntilSynced();
+
+  expect(await listRecords(landlord, 'attachments')).toHaveLength(2);
+  expect(await listRecords(landlord, 'fileChunks')).toHaveLength(1);
 });
