@@ -20,11 +20,45 @@ const PERMISSION_TEXTS = {
   },
 };
 
+const COLLECTED_DATA_TYPES = [
+  'EmailAddress',
+  'Name',
+  'OtherDataTypes',
+  'OtherFinancialInfo',
+  'OtherUserContent',
+  'PhotosorVideos',
+  'PhysicalAddress',
+  'UserID',
+];
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  // SQLite calls these APIs and has no manifest. `pod install` adds those of the other libraries.
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+      NSPrivacyAccessedAPITypeReasons: ['C617.1'],
+    },
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+      NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+    },
+  ],
+};
+
 export const createAppConfig = ({ assetsDirectory, identifier }) => ({
   name: 'Leiebok',
   slug: 'leiebok',
   version: '1.0.0',
   scheme: 'leiebok',
+  // The screens have no side insets for a phone's camera cutout. An iPad still rotates.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: PRIMARY_COLOR,
   icon: `${assetsDirectory}/icon.png`,
@@ -34,6 +68,7 @@ export const createAppConfig = ({ assetsDirectory, identifier }) => ({
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...PERMISSION_TEXTS.en, CFBundleAllowMixedLocalizations: true },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   android: {
     package: identifier,
@@ -46,12 +81,14 @@ export const createAppConfig = ({ assetsDirectory, identifier }) => ({
     },
     // Libraries and the Expo template declare these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.WAKE_LOCK',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { output: 'single', favicon: `${assetsDirectory}/favicon.png`, themeColor: PRIMARY_COLOR },

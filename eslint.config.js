@@ -22,6 +22,17 @@ const RUNTIME_LIBRARIES = {
   message: 'domain/ must run unchanged on the phone, in the browser and on the server.',
 };
 
+// Browsers, Node and Jest have these, so nothing else would report them before a phone crashes.
+const GLOBALS_MISSING_ON_PHONES = ['Buffer', 'crypto', 'indexedDB', 'localStorage'];
+const PROPERTIES_MISSING_ON_PHONES = [
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+];
+
 const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 export default defineConfig([
@@ -49,6 +60,14 @@ export default defineConfig([
       ...restrictImports(DEVELOPMENT_CODE, SERVER_CODE),
       'max-lines': ['error', 300],
       'no-restricted-globals': ['error', '__DEV__'],
+    },
+  },
+  {
+    files: ['src/**', 'domain/**'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES],
     },
   },
   {

@@ -30,6 +30,8 @@ const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: toTestMatch(['screens', 'adapters']),
+  // Firebase has one .mjs file, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: ignoreAllPackagesExcept(PHONE_PACKAGES),
   setupFilesAfterEnv: [
     '<rootDir>/test/support/phone/mockNativeLibraries.js',

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { assertHttpsUrl } from '../../domain/endpoints';
 
 // Expo inlines each variable at build time, and only where its name is written out.
@@ -13,6 +15,7 @@ const REQUIRED_VARIABLES = [
   'EXPO_PUBLIC_FIREBASE_API_KEY',
   'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
   'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
+  ...(Platform.OS === 'ios' ? ['EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID'] : []),
 ];
 
 /** Throws an error that names each missing or insecure variable. */

@@ -40,3 +40,16 @@ for (const platform of ['android', 'ios', 'web']) {
     assert.deepEqual(filterDevelopmentSources(sourcePaths), []);
   });
 }
+
+for (const platform of ['android', 'ios']) {
+  const listMatches = (pattern) => listSourcePaths(platform).filter((name) => pattern.test(name));
+
+  // With two copies, Auth or Firestore registers with one and is looked up in the other.
+  test(`the ${platform} bundle holds one copy of @firebase/app`, () => {
+    assert.equal(listMatches(/@firebase\/app\//).length, 1);
+  });
+
+  test(`the ${platform} bundle holds no browser library`, () => {
+    assert.deepEqual(listMatches(/node_modules\/(heic-to|idb-keyval|pdfjs-dist|pdfmake)\//), []);
+  });
+}

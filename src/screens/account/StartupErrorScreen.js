@@ -9,7 +9,7 @@ const StartupErrorScreen = ({ error }) => (
     <EmptyState
       icon="construct-outline"
       title="Leiebok is not set up"
-      message={`${error.message}. See docs/deploying.md.`}
+      message={`${error.message}. See docs/building.md.`}
     />
   </View>
 );
