@@ -1,5 +1,11 @@
 import { addMonths, getFirstDayOfMonth } from '../../domain/days.js';
-import { buildBooks, buildContract, buildEndChange, buildPayment } from '../support/books.js';
+import {
+  buildBooks,
+  buildContract,
+  buildEndChange,
+  buildOtherIncome,
+  buildPayment,
+} from '../support/books.js';
 import { createLandlord, listRecords } from '../support/emulator.js';
 import { TODAY } from './support/dates.js';
 import { expect, test } from './support/fixtures.js';
@@ -57,7 +63,7 @@ test('an index rise gives a notice letter and the new rent', async ({ app }) => 
     endDate: null,
     monthlyRent: 12_000_00,
   });
-  await signInAtTenancy(app, contract);
+  const landlord = await signInAtTenancy(app, contract);
   await app.tapButton('Index rise');
   await app.fillFields({
     'Index when the rent was last set': '100',
@@ -74,6 +80,19 @@ test('an index rise gives a notice letter and the new rent', async ({ app }) => 
   expect((await app.downloadFile('Share')).name).toBe('Indeksregulering-2026-01-20.pdf');
   await app.goBack();
   await expect(app.getFigure('tenancy-rent')).toHaveText('12,360 kr');
+  await expect
+    .poll(() => listRecords(landlord, 'tenancyChanges'))
+    .toMatchObject([{ monthlyRent: 12_360_00, indexRise: { oldIndex: 100, newIndex: 103 } }]);
+});
+
+test('a lease is extended with no end date', async ({ app }) => {
+  const landlord = await signInAtTenancy(app, buildContract());
+  await app.tapButton('Extend');
+  await app.getByRole('switch', 'No end date').click();
+  await saveForm(app);
+
+  await expect(app.getFigure('tenancy-period')).toHaveText('1 Jan 2026 – no end date');
+  await expect.poll(() => listRecords(landlord, 'tenancyChanges')).toMatchObject([{ date: null }]);
 });
 
 test('a double tap on Paid records one month, and Undo removes it', async ({ app }) => {
@@ -125,6 +144,14 @@ test('a write-off is an expense that opens from Finances', async ({ app }) => {
   await expect(app.getField('Amount')).toHaveValue('7 000');
 });
 
+test('other income opens from Finances and can be edited', async ({ app, signInWithBooks }) => {
+  await signInWithBooks(buildBooks({ otherIncomes: [buildOtherIncome()] }), '/finances/2026');
+  await app.getRow('Electricity passed on').click();
+  await app.fillFields({ Amount: '650' });
+  await saveForm(app);
+  await expect(app.getFigure('lines-total')).toHaveText('650 kr');
+});
+
 test.describe('a deposit of 36,000 with 12,360 of rent unpaid', () => {
   const contract = buildContract({ monthlyRent: 12_360_00, deposit: 36_000_00 });
   const otherBooks = {
@@ -151,6 +178,7 @@ test.describe('a deposit of 36,000 with 12,360 of rent unpaid', () => {
 
     await expect(app.getFigure('rent-paid')).toHaveText('61,800 kr');
     await expect.poll(() => listPaymentAmounts(landlord, 'from_deposit')).toEqual([12_360_00]);
+    await expect(app.getRow('Deposit settled')).not.toContainText('Not synced');
     await app.page.goto('/finances?year=2026');
     await expect(app.getFigure('total-income')).toHaveText('61,800 kr');
   });
@@ -201,6 +229,12 @@ test('Houses lists what there is to do', async ({ app, signInWithBooks }) => {
   await expect(app.getRow('Signature waiting')).toContainText('Anna Berg');
   await expect(app.getRow('Lease ends soon')).toContainText('Per Dahl');
   await expect(app.getRow('Index rise possible')).toContainText('Liv Moe');
+});
+
+test('a waiting signature opens the signing status', async ({ app, signInWithBooks }) => {
+  await signInWithBooks(buildBooks({ contracts: [buildContract({ status: 'sent' })] }));
+  await app.getRow('Signature waiting').click();
+  await expect(app.getByRole('heading', 'Signing status')).toBeVisible();
 });
 
 test('a change, a payment and other income made offline sync later', async ({

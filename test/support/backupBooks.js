@@ -11,6 +11,8 @@ import {
   buildOtherIncome,
   buildPayment,
   buildRecurringRule,
+  buildRentChange,
+  buildSettlement,
   buildStay,
   createId,
   HOUSE_ID,
@@ -98,6 +100,18 @@ export const buildCompleteBooks = () => {
     tenancyChanges: [
       buildEndChange(contract, { date: '2026-11-30', createdAt: '2026-08-01T10:00:00.000Z' }),
       buildEndChange(contract, { date: '2027-06-30', createdAt: '2026-05-01T10:00:00.000Z' }),
+      buildEndChange(contract, { date: null, createdAt: '2026-04-01T10:00:00.000Z' }),
+      buildRentChange(contract, {
+        date: '2027-01-01',
+        indexRise: { oldIndex: 100, newIndex: 110, noticeDate: '2026-07-01' },
+        createdAt: '2026-07-01T10:00:00.000Z',
+      }),
+      buildSettlement(contract, {
+        date: '2026-12-05',
+        damage: 2_500_00,
+        damageNote: 'Door',
+        createdAt: '2026-12-05T10:00:00.000Z',
+      }),
     ],
     payments: [buildPayment(contract, { importId, importKey: '2026-01-01|1000000|olahansen' })],
     otherIncomes: [buildOtherIncome()],

@@ -11,7 +11,7 @@ import SectionTitle from '../common/SectionTitle';
 
 const LINK_BY_TODO_TYPE = {
   lateRent: { icon: 'alert-circle-outline', routeName: 'Tenancy' },
-  signatureWaiting: { icon: 'create-outline', routeName: 'SigningStatus' },
+  signatureWaiting: { icon: 'create-outline', routeName: 'Signing' },
   leaseEnding: { icon: 'calendar-outline', routeName: 'Tenancy' },
   indexRise: { icon: 'trending-up-outline', routeName: 'IndexRiseForm' },
 };

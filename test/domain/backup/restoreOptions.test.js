@@ -16,7 +16,7 @@ const listDefaultIds = (houses) =>
   listDefaultHouseIds(listRestoreOptions(BACKUP_BOOKS, houses), houses);
 
 test('counts the records and files of one house', () => {
-  expect(getOption([])).toMatchObject({ recordCount: 11, fileCount: 3, sizeBytes: 3000 });
+  expect(getOption([])).toMatchObject({ recordCount: 14, fileCount: 3, sizeBytes: 3000 });
 });
 
 test.each([
