@@ -23,12 +23,16 @@ export const listSubmissionsOfForm = (submissions, { inntektsaar, formType }) =>
     (submission) => submission.year === inntektsaar && submission.formType === formType,
   );
 
+// A restore gives houses and contracts new ids, which must not make a filed return look new.
+const omitIds = (payload) =>
+  JSON.parse(JSON.stringify(payload, (key, value) => (key === 'id' ? undefined : value)));
+
 /**
  * Returns the submission that filing `payload` would repeat, or null if it needs a new one. An
  * equal payload is new again once another one may have replaced it at the portal.
  */
 export const findSubmissionOfPayload = (submissions, payload) => {
-  const hasSamePayload = (submission) => isDeepEqual(submission.payload, payload);
+  const hasSamePayload = (submission) => isDeepEqual(omitIds(submission.payload), omitIds(payload));
   const latest = sortBy(listSubmissionsOfForm(submissions, payload), 'sentAt', 'id').findLast(
     (submission) => submission.status !== 'rejected' || hasSamePayload(submission),
   );

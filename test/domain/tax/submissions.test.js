@@ -1,3 +1,4 @@
+import { reassignIds } from '../../../dev/seed/reassignIds.js';
 import { payloadSchema } from '../../../domain/schemas/submission.js';
 import { FORM_TYPES } from '../../../domain/tax/payload.js';
 import { findSubmissionOfPayload } from '../../../domain/tax/submissions.js';
@@ -51,4 +52,10 @@ describe('payloadSchema', () => {
       false,
     );
   });
+});
+
+test('a filed return is recognised after a restore has changed its ids', () => {
+  const submission = buildSubmission(books, { status: 'accepted' });
+  const restoredPayload = prepareReturn(reassignIds(books).books).payload;
+  expect(findSubmissionOfPayload([submission], restoredPayload)).toBe(submission);
 });
