@@ -32,7 +32,8 @@ export const createBackupService = ({ adapters, store, i18n, sync, server, attac
   const skipDeletedFirstInstance = (rule) => {
     if (rule.lastGenerated) return rule;
     const instance = { collection: 'expenses', id: deriveInstanceId(rule.id, rule.startDate) };
-    return sync.getEngine().isDeleted(instance) ? { ...rule, lastGenerated: rule.startDate } : rule;
+    const isDeleted = sync.getEngine().getRecord(instance)?.deleted;
+    return isDeleted ? { ...rule, lastGenerated: rule.startDate } : rule;
   };
 
   const getBooksToBackUp = () => {

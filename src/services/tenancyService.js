@@ -20,7 +20,7 @@ export const createTenancyService = ({ adapters: { sharing }, store, sync, recor
   const deriveUnusedId = (collection, ...idParts) => {
     for (let index = 0; ; index += 1) {
       const id = deriveId(collection, ...idParts, index);
-      if (!sync.getEngine().isIdUsed({ collection, id })) return id;
+      if (!sync.getEngine().getRecord({ collection, id })) return id;
     }
   };
 

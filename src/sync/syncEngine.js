@@ -112,12 +112,8 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     files,
     outbox,
     start,
-    /** Whether `{ collection, id }` has a tombstone, on the server or in the outbox. */
-    isDeleted: (reference) =>
-      Boolean(createBooksView(cache, outbox.getEntries()).getRecord(reference)?.deleted),
-    /** Returns whether a record or a tombstone has `{ collection, id }`, synced or queued. */
-    isIdUsed: (reference) =>
-      Boolean(createBooksView(cache, outbox.getEntries()).getRecord(reference)),
+    /** Returns the record or tombstone with `{ collection, id }`, synced or queued, if any. */
+    getRecord: (reference) => createBooksView(cache, outbox.getEntries()).getRecord(reference),
     commit,
     discardEntries: settler.discardEntries,
     /** Resolves once the books show the server's current state of `collections`. */

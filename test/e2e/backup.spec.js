@@ -54,6 +54,7 @@ test('a deleted house returns, with its signed lease, from the backup offered fi
   await app.tapButton('Go to Houses');
   await openHouse(app);
   await app.getRow('Ola Hansen').click();
+  await app.tapButton('View contract');
   await app.tapButton('Open Signed lease.pdf');
   expect(readFileSync((await app.downloadFile('Share')).path)).toEqual(PDF_BYTES);
 
