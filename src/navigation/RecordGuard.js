@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import EmptyState from '../components/common/EmptyState';
-import Screen from '../components/common/Screen';
+import NotFoundScreen from '../components/common/NotFoundScreen';
 import { selectRecord } from '../store/booksSelectors';
 import { LINK_BY_COLLECTION } from './recordLinks';
 
@@ -18,25 +16,12 @@ const selectHasAllRecords = (state, params = {}) =>
  * that a deletion on another device does not take a half-filled form with it.
  */
 const RecordGuard = ({ route, navigation, children }) => {
-  const { t } = useTranslation();
   const [wasFound, setWasFound] = useState(false);
   const isFound = useSelector((state) => wasFound || selectHasAllRecords(state, route.params));
   if (isFound && !wasFound) setWasFound(true);
 
   if (isFound) return children;
-  return (
-    <Screen>
-      <EmptyState
-        icon="search-outline"
-        title={t('common.notFoundTitle')}
-        message={t('common.notFoundMessage')}
-        action={{
-          label: t('common.goToHouses'),
-          onPress: () => navigation.popTo('Main', { screen: 'Houses' }),
-        }}
-      />
-    </Screen>
-  );
+  return <NotFoundScreen navigation={navigation} />;
 };
 
 export default RecordGuard;

@@ -1,16 +1,13 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createLetter, hasLetter } from '../../../domain/documents/letters/createLetter';
-import EmptyState from '../../components/common/EmptyState';
-import Screen from '../../components/common/Screen';
+import NotFoundScreen from '../../components/common/NotFoundScreen';
 import PdfPreview from '../../components/documents/PdfPreview';
 import { useServices } from '../../context/ServicesContext';
 import { useRecord } from '../../hooks/useBooks';
 import { useTenancy } from '../../hooks/useTenancy';
 
-const TenancyLetterScreen = ({ route: { params } }) => {
-  const { t } = useTranslation();
+const TenancyLetterScreen = ({ navigation, route: { params } }) => {
   const { documents } = useServices();
   const tenancy = useTenancy(params.contractId);
   const change = useRecord('tenancyChanges', params.changeId);
@@ -19,15 +16,7 @@ const TenancyLetterScreen = ({ route: { params } }) => {
   const loadPdf = useCallback(() => documents.renderPdf(letter.document), [documents, letter]);
 
   if (letter) return <PdfPreview loadPdf={loadPdf} fileName={letter.fileName} />;
-  return (
-    <Screen>
-      <EmptyState
-        icon="search-outline"
-        title={t('common.notFoundTitle')}
-        message={t('common.notFoundMessage')}
-      />
-    </Screen>
-  );
+  return <NotFoundScreen navigation={navigation} />;
 };
 
 export default TenancyLetterScreen;

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from './EmptyState';
+import Screen from './Screen';
+
+const NotFoundScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        icon="search-outline"
+        title={t('common.notFoundTitle')}
+        message={t('common.notFoundMessage')}
+        action={{
+          label: t('common.goToHouses'),
+          onPress: () => navigation.popTo('Main', { screen: 'Houses' }),
+        }}
+      />
+    </Screen>
+  );
+};
+
+export default NotFoundScreen;
