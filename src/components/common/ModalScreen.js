@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/themedStyles';
@@ -24,7 +24,9 @@ const ModalScreen = ({ title, onClose, headerAction, children }) => {
             </AppText>
             <View style={styles.action}>{headerAction}</View>
           </View>
-          {children}
+          <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            {children}
+          </KeyboardAvoidingView>
         </SafeAreaView>
         {/* A native modal covers the app's own toast. */}
         <AppToast />

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { listChoiceTargets } from '../../../domain/import/listChoiceTargets';
 import { MAX_NAME_LENGTH } from '../../../domain/schemas/fields';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useCategoryOptions, useHouseOptions } from '../../hooks/useOptions';
 import { COLUMN, SPACING } from '../../theme/tokens';
 import Button from '../common/Button';
@@ -20,6 +22,8 @@ const ProposalEditor = ({ proposals, onChange, onClose }) => {
   const { t } = useTranslation();
   const houseOptions = useHouseOptions();
   const categoryOptions = useCategoryOptions();
+  const scrollRef = useRef(null);
+  const scrollViewProps = useFocusedInputScroll(scrollRef);
   const onlyProposal = proposals.length === 1 ? proposals[0] : null;
 
   /** Returns null if `action` has no target. `value` is undefined if the targets differ. */
@@ -58,9 +62,10 @@ const ProposalEditor = ({ proposals, onChange, onClose }) => {
   return (
     <ModalScreen title={title} onClose={onClose}>
       <ScrollView
-        automaticallyAdjustKeyboardInsets
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...scrollViewProps}
       >
         {onlyProposal && <ProposalCard proposal={onlyProposal} />}
         {onlyProposal && <ReasonBanner proposal={onlyProposal} />}
