@@ -1,6 +1,6 @@
 import { EXTENSION_BY_MIME } from '../attachments/fileChecks.js';
 import { getYear } from '../days.js';
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 import { COLLECTION_BY_OWNER_TYPE } from '../schemas/attachment.js';
 import { listLeaseFiles } from './leaseFiles.js';
 

@@ -1,4 +1,4 @@
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 import { MAX_HOUSES } from '../schemas/house.js';
 import { summarizeContents } from './contents.js';
 

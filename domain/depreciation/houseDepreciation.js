@@ -1,6 +1,6 @@
 import { getYear } from '../days.js';
 import { sumAmounts } from '../money.js';
-import { getYearPeriod } from '../report/period.js';
+import { getYearPeriod } from '../periods.js';
 import { computeDecliningBalance } from './decliningBalance.js';
 import { getValueBeforeYear, listStraightLineCharges } from './straightLine.js';
 

@@ -1,5 +1,5 @@
 import { addDays } from '../days.js';
-import { isInPeriod } from '../report/period.js';
+import { isInPeriod } from '../periods.js';
 
 // A purchase in the last days of an export may still have been reserved, and so not offered.
 const RESERVATION_DAYS = 10;

@@ -1,5 +1,5 @@
 import { addDays } from '../days.js';
-import { isInPeriod } from '../report/period.js';
+import { isInPeriod } from '../periods.js';
 import { getRentOnDay, getTenancyTerms, isSigned } from '../tenancy/terms.js';
 import { listNameWords } from './words.js';
 

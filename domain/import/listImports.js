@@ -1,4 +1,4 @@
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 
 export const IMPORTED_COLLECTIONS = ['expenses', 'payments', 'otherIncomes', 'shortTermRentals'];
 

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../days.js';
-import { filterByYear, getYearPeriod, intersectPeriods } from '../report/period.js';
+import { filterByYear, getYearPeriod, intersectPeriods } from '../periods.js';
 import { getTenancyTerms, isSigned } from '../tenancy/terms.js';
 import { listMonthlyRents } from './monthlyRent.js';
 import { getStayPeriod, listStayAmounts } from './stayIncome.js';

@@ -1,6 +1,6 @@
 import { getDayOfMonth } from '../days.js';
 import { divideAmount } from '../money.js';
-import { isInPeriod, splitIntoMonths } from '../report/period.js';
+import { isInPeriod, splitIntoMonths } from '../periods.js';
 import { getRentOnDay } from '../tenancy/terms.js';
 
 /** Returns Σ(rent × days) for the let days of one month. */

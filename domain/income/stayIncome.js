@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, getYear } from '../days.js';
 import { divideAmount, sumAmounts } from '../money.js';
-import { listYears, splitIntoMonths } from '../report/period.js';
+import { listYears, splitIntoMonths } from '../periods.js';
 import { listMonthlyRents } from './monthlyRent.js';
 
 const hasTotalPrice = (stay) => typeof stay.totalPrice === 'number';

@@ -1,6 +1,6 @@
 import { getMonthNumber, MONTHS_PER_YEAR } from '../days.js';
 import { isDeductibleCategory } from '../tax/categories.js';
-import { sortBy } from './sortBy.js';
+import { sortBy } from '../sortBy.js';
 
 const createTotals = () => ({ income: 0, expenses: 0, depreciation: 0 });
 

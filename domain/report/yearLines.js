@@ -2,8 +2,8 @@ import { listDepreciationLines } from '../depreciation/houseDepreciation.js';
 import { listIncomeLines } from '../income/incomeLines.js';
 import { isDeductibleCategory, WRITE_OFF_CATEGORY } from '../tax/categories.js';
 import { isSigned } from '../tenancy/terms.js';
-import { filterByYear } from './period.js';
-import { sortBy } from './sortBy.js';
+import { filterByYear } from '../periods.js';
+import { sortBy } from '../sortBy.js';
 
 const createExpenseLine = (expense) => ({
   kind: isDeductibleCategory(expense.category) ? 'expense' : 'nonDeductible',

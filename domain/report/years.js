@@ -1,6 +1,6 @@
 import { getYear } from '../days.js';
 import { isSigned } from '../tenancy/terms.js';
-import { listYears } from './period.js';
+import { listYears } from '../periods.js';
 
 /**
  * Returns every year from the first record to the last, newest first, always including the year

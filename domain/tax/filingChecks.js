@@ -1,8 +1,8 @@
 // A check asks the landlord to review something. It never prevents filing.
 import { convertKronerToOre, sumAmounts } from '../money.js';
 import { filterLines } from '../report/filterLines.js';
-import { getYearPeriod, intersectPeriods } from '../report/period.js';
-import { sortBy } from '../report/sortBy.js';
+import { getYearPeriod, intersectPeriods } from '../periods.js';
+import { sortBy } from '../sortBy.js';
 import { getTenancyTerms, isSigned } from '../tenancy/terms.js';
 import { COST_FIELD_BY_CATEGORY } from './categories.js';
 import { DECLINING_BALANCE_PERCENT, getRates } from './rates.js';

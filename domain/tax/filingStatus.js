@@ -1,5 +1,5 @@
 import { createDay, getYear } from '../days.js';
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 import { isReported, listHouseYears } from './houseYears.js';
 import { buildPayload } from './payload.js';
 import { listPayloadDifferences } from './payloadDifferences.js';

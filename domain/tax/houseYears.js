@@ -1,4 +1,4 @@
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 import { groupYearLinesByHouse } from '../report/yearLines.js';
 import { computeHouseReport } from '../report/yearReport.js';
 import { buildRentalElements } from './rentalElements.js';

@@ -1,5 +1,5 @@
 // Tax rules that the app does not compute, named where the books suggest that they may apply.
-import { listYears } from '../report/period.js';
+import { listYears } from '../periods.js';
 import { getTaxSetting } from './taxSettings.js';
 
 const MAINTENANCE_LOOKBACK_YEARS = 5;

@@ -1,6 +1,6 @@
 // A rental element is one `fastEiendomSomUtleieobjekt`, in whole kroner, for the whole house.
 import { convertOreToWholeKroner, sumAmounts } from '../money.js';
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 import { COST_FIELD_BY_CATEGORY } from './categories.js';
 import { buildDepreciationElement } from './depreciationElement.js';
 import { applyShare } from './houseTax.js';

@@ -1,7 +1,7 @@
 // A submission's payload never changes, so the portal can recognise a repeated one by its id.
 import isDeepEqual from 'fast-deep-equal';
 
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 
 /** The server stops a call to submitToTaxPortal after this long. */
 export const SUBMIT_TIMEOUT_SECONDS = 90;

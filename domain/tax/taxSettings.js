@@ -1,5 +1,5 @@
 import { MIN_YEAR } from '../days.js';
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 
 /** The `fromYear` of a setting that has applied from the start. No record is older. */
 export const ALL_YEARS = MIN_YEAR;

@@ -3,7 +3,7 @@ import BigNumber from 'bignumber.js';
 
 import { addDays, addMonths, getLastDayOfMonth, MONTHS_PER_YEAR } from '../days.js';
 import { convertKronerToOre, ORE_PER_KRONE } from '../money.js';
-import { isInPeriod } from '../report/period.js';
+import { isInPeriod } from '../periods.js';
 import { getContractTerms } from '../schemas/contract.js';
 
 const NOTICE_MONTHS = 1;

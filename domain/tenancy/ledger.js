@@ -1,7 +1,7 @@
 import { createDay, getMonth, getMonthNumber, getYear } from '../days.js';
 import { listMonthlyRents } from '../income/monthlyRent.js';
 import { sumAmounts } from '../money.js';
-import { listYears } from '../report/period.js';
+import { listYears } from '../periods.js';
 import { DEFAULT_DUE_DAY } from '../schemas/contract.js';
 import { getTenancyTerms, isSigned } from './terms.js';
 

@@ -1,5 +1,5 @@
 // The terms of a tenancy are its contract with its tenancy changes applied.
-import { sortBy } from '../report/sortBy.js';
+import { sortBy } from '../sortBy.js';
 
 export const isSigned = (contract) => contract.status === 'signed';
 

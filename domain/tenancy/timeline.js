@@ -1,4 +1,4 @@
-import { isInPeriod } from '../report/period.js';
+import { isInPeriod } from '../periods.js';
 import { getTenancyTerms, listChanges } from './terms.js';
 
 const listRentEvents = (terms) =>

@@ -1,7 +1,7 @@
 import { isAwaitingSignatures } from '../contracts/signingStateMachine.js';
 import { addMonths } from '../days.js';
-import { isInPeriod } from '../report/period.js';
-import { sortBy } from '../report/sortBy.js';
+import { isInPeriod } from '../periods.js';
+import { sortBy } from '../sortBy.js';
 import { getBaseRent, getEarliestRiseDate, isIndexRiseDue } from './indexRise.js';
 import { computeLedger, isLate, listUnpaidMonths } from './ledger.js';
 import { getEffectiveEndDate, getTenancyTerms, isSigned } from './terms.js';

@@ -3,7 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { normalizeBooks } from '../../domain/collections.js';
 import { getToday } from '../../domain/days.js';
 import { AppError } from '../../domain/errors.js';
-import { getYearPeriod } from '../../domain/report/period.js';
+import { getYearPeriod } from '../../domain/periods.js';
 import { prepareTaxReturn } from '../../domain/tax/taxReturn.js';
 import { consumeRateLimits } from '../common/rateLimits.js';
 import { convertToRecord, isLiveRecord, queryOwnedDocuments } from '../common/records.js';

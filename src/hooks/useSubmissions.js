@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { sortBy } from '../../domain/report/sortBy';
+import { sortBy } from '../../domain/sortBy';
 import { resolveInterruption } from '../../domain/tax/submissions';
 import { useServices } from '../context/ServicesContext';
 import { selectSubmissions } from '../store/taxSelectors';

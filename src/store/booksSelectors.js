@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { computeYearReport } from '../../domain/report/yearReport';
 import { listReportYears } from '../../domain/report/years';
 import { listKnownSuppliers } from '../../domain/expenses/suppliers';
-import { sortBy } from '../../domain/report/sortBy';
+import { sortBy } from '../../domain/sortBy';
 import { selectToday } from './sessionSlice';
 
 export const selectBooks = (state) => state.books;

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
-import { sortBy } from '../../domain/report/sortBy.js';
+import { sortBy } from '../../domain/sortBy.js';
 import { buildExpense } from '../support/books.js';
 import { buildDraft, closeDevices, openDevice } from '../support/device.js';
 import { createLandlord, listRecords, waitUntil } from '../support/emulator.js';

@@ -6,7 +6,7 @@ import {
   formatPercent,
 } from '../../format.js';
 import { sumAmounts } from '../../money.js';
-import { sortBy } from '../../report/sortBy.js';
+import { sortBy } from '../../sortBy.js';
 import { computeYearReport } from '../../report/yearReport.js';
 import { explainCeiling, explainHouseTax, explainTaxDue } from '../../tax/explanation.js';
 import {

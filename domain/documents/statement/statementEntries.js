@@ -1,7 +1,7 @@
 // The annual statement and the CSV list the same entries. `locale` is `{ t, language }`.
 import { formatMoney } from '../../format.js';
-import { filterByYear, isInPeriod } from '../../report/period.js';
-import { sortBy } from '../../report/sortBy.js';
+import { filterByYear, isInPeriod } from '../../periods.js';
+import { sortBy } from '../../sortBy.js';
 import { listYearLines } from '../../report/yearLines.js';
 import { getTenancyTerms, isSigned } from '../../tenancy/terms.js';
 

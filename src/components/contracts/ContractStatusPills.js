@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getContractDisplayStatus } from '../../../domain/income/contractStatus';
+import { getContractDisplayStatus } from '../../../domain/contracts/displayStatus';
 import { isSigned } from '../../../domain/tenancy/terms';
 import { useBooks, useToday } from '../../hooks/useBooks';
 import Pill from '../common/Pill';

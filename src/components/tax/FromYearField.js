@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { listYears } from '../../../domain/report/period';
+import { listYears } from '../../../domain/periods';
 import { ALL_YEARS } from '../../../domain/tax/taxSettings';
 import { useCurrentYear } from '../../hooks/useBooks';
 import { selectReportYears } from '../../store/booksSelectors';

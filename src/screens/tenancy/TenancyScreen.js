@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { sortBy } from '../../../domain/report/sortBy';
+import { sortBy } from '../../../domain/sortBy';
 import { isSigned } from '../../../domain/tenancy/terms';
 import EmptyState from '../../components/common/EmptyState';
 import Screen from '../../components/common/Screen';

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.cjs */
-import { getContractDisplayStatus } from '../../../domain/income/contractStatus.js';
+import { getContractDisplayStatus } from '../../../domain/contracts/displayStatus.js';
 import { computeStayIncome } from '../../../domain/income/stayIncome.js';
 import { listYearLines } from '../../../domain/report/yearLines.js';
 import { computeYearReport } from '../../../domain/report/yearReport.js';

@@ -6,7 +6,7 @@ import { formatAmountForInput, LANGUAGES } from '../../../domain/format.js';
 import { computeStayIncome } from '../../../domain/income/stayIncome.js';
 import { divideAmount, scaleAmount, sumAmounts } from '../../../domain/money.js';
 import { parseAmount } from '../../../domain/parseAmount.js';
-import { listYears } from '../../../domain/report/period.js';
+import { listYears } from '../../../domain/periods.js';
 import { listYearLines } from '../../../domain/report/yearLines.js';
 import { computeYearReport } from '../../../domain/report/yearReport.js';
 import { computeLedger } from '../../../domain/tenancy/ledger.js';

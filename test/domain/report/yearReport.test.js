@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.cjs */
-import { sortBy } from '../../../domain/report/sortBy.js';
+import { sortBy } from '../../../domain/sortBy.js';
 import { listYearLines } from '../../../domain/report/yearLines.js';
 import { computeYearReport } from '../../../domain/report/yearReport.js';
 import { listReportYears } from '../../../domain/report/years.js';

@@ -1,5 +1,5 @@
 // A period is { startDate, endDate }, both included. An endDate of null means that it has no end.
-import { countDaysInMonth, createDay, getDayOfMonth, getMonthNumber } from '../days.js';
+import { countDaysInMonth, createDay, getDayOfMonth, getMonthNumber } from './days.js';
 
 export const getYearPeriod = (year) => ({ startDate: `${year}-01-01`, endDate: `${year}-12-31` });
 
