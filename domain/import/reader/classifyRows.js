@@ -1,16 +1,18 @@
 // An outcome is `{ record }`, `{ skipCode }` or `{ errorCode, value }`.
+import { splitWords } from '../words.js';
 import { getCell, getCellText, hasValue } from './cells.js';
 import { AMOUNT_ROLES, isStayTable } from './columnRoles.js';
 import { isKnownHeader } from './findTable.js';
-import { isDateCell } from './parseDateCell.js';
+import { isDateCell, isMonthName } from './parseDateCell.js';
 import { createSplitAmountFinder } from './splitAmounts.js';
 
 const TOTAL_LABEL =
   /^(?:(?:del|total|slutt)?sum|(?:sub|grand )?totals?|totalt|totalbeløp|i alt|til sam(?:men|an)|saldo|balance)(?![a-zæøå])/i;
 const BALANCE_LABEL = /^(?:(?:inn|ut)gå[ea]nde (?:saldo|balanse)|(?:opening|closing) balance)/i;
-// In a dated row the whole text must be the label, because a supplier can be "Total Renhold".
-const DATED_TOTAL_LABEL =
-  /^(?:(?:del|total)?sum|(?:sub)?totalt?|saldo)(?: (?:for|hittil|utgifter|kostnad[ea]r|inntekter|expenses|\d{4}))*:?$/i;
+// These two patterns apply to the output of splitWords, which has no æ, ø or å.
+const TOTAL_WORD = /^(?:(?:del|total|slutt)?sum|(?:sub)?totalt?|saldo)$/;
+const TOTAL_QUALIFIER =
+  /^(?:for|i|pe?r|hittil|alt|ar(?:et)?|maned(?:en)?|kvartal|utgifter|kostnad[ea]r|inntekter|expenses|q?\d+)$/;
 const RESERVED_STATUS = /^(?:reservert|reserved|pending|vent[ea]r|vent[ea]nde)\.?$/i;
 const RESERVED_TEXT = /reservert transaksjon|(?:reserved|pending) transaction|\(reservert\)/i;
 const CANCELLED_STATUS =
@@ -20,6 +22,13 @@ const DATE_START = /^\d{1,4}[-./]\d\d?[-./]\d/;
 const DIGIT = /\d/;
 
 const isTotalLabel = (cell) => TOTAL_LABEL.test(cell) || BALANCE_LABEL.test(cell);
+
+// In a dated row every word must belong to the label, because a supplier can be "Total Renhold".
+const isDatedTotalLabel = (text) =>
+  TOTAL_LABEL.test(text) &&
+  splitWords(text).every(
+    (word) => TOTAL_WORD.test(word) || TOTAL_QUALIFIER.test(word) || isMonthName(word),
+  );
 
 const isSameHeader = (row, { header, columns }) =>
   Object.values(columns).every(
@@ -40,7 +49,7 @@ const findStatusSkipCode = (row, columns) => {
     RESERVED_TEXT.test(text);
   if (isReserved) return 'reserved';
   if (CANCELLED_STATUS.test(status)) return 'cancelled';
-  return BALANCE_LABEL.test(label) || DATED_TOTAL_LABEL.test(label) ? 'total' : undefined;
+  return BALANCE_LABEL.test(label) || isDatedTotalLabel(label) ? 'total' : undefined;
 };
 
 const findPayoutSkipCode = (row, columns) =>

@@ -1,3 +1,4 @@
+import { splitWords } from '../words.js';
 import { COLUMN_NAMES } from './columnNames.js';
 import { hasAnyRole, hasExpenseRole } from './columnRoles.js';
 
@@ -5,15 +6,7 @@ const MAX_NAME_LENGTH = 60;
 const NOK_SUFFIX = /[\s_(,[]+(?:in? )?(?:nok|kr|kroner)\W*$/i;
 
 /** Maps 'Beløp (kr)', 'BELOP' and 'beloep' to the same key. */
-const normalizeName = (name) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .trim()
-    .replace(NOK_SUFFIX, '')
-    .replace(/ø|oe/g, 'o')
-    .replace(/aa/g, 'a')
-    .replace(/[^a-z\d]/g, '');
+const normalizeName = (name) => splitWords(name.trim().replace(NOK_SUFFIX, '')).join('');
 
 const indexColumnNames = () => {
   const matchesByName = new Map();
@@ -47,6 +40,13 @@ const selectColumnIndex = (candidates, cells) => {
   return nokIndexes.length === 1 ? nokIndexes[0] : undefined;
 };
 
+// Under "Beløp, Mva, Totalt" the first amount excludes VAT, which a landlord cannot reclaim.
+const preferGrossAmount = ({ vat, ...columns }, amountCandidates) => {
+  const isNetAmount =
+    columns.amount === vat - 1 && amountCandidates.some(({ index }) => index === vat + 1);
+  return isNetAmount ? { ...columns, amount: vat + 1 } : columns;
+};
+
 /** Returns the `columns` that the header `cells` name unambiguously. */
 export const matchColumns = (cells) => {
   const candidatesByRole = {};
@@ -56,10 +56,11 @@ export const matchColumns = (cells) => {
       candidatesByRole[role].push({ index, rank });
     }
   });
-  const { cost, ...columns } = Object.fromEntries(
+  const matchedColumns = Object.fromEntries(
     Object.entries(candidatesByRole)
       .map(([role, candidates]) => [role, selectColumnIndex(candidates, cells)])
       .filter(([, index]) => index !== undefined),
   );
+  const { cost, ...columns } = preferGrossAmount(matchedColumns, candidatesByRole.amount);
   return cost === undefined ? columns : { [resolveCostRole(columns)]: cost, ...columns };
 };

@@ -41,7 +41,7 @@ const splitSign = (signedText) => {
   const isNegative = NEGATIVE.test(signedText);
   const text = isNegative
     ? normalizeAmountText(signedText.replace(NEGATIVE, '$1$2$3'))
-    : signedText.replace(/^\+ ?/, '');
+    : signedText.replace(/^\+ ?| ?\+$/, '');
   return { isNegative, text };
 };
 

@@ -53,6 +53,8 @@ const parseYear = (text) => {
   return year < MIN_YEAR ? year + 100 : year;
 };
 
+export const isMonthName = (text) => MONTH_NAMES.some((name) => name.test(text));
+
 const parseMonth = (text) => Number(text) || MONTH_NAMES.findIndex((name) => name.test(text)) + 1;
 
 const findFormat = (text, columnOrder) =>

@@ -19,7 +19,7 @@ const TEXT_ESCAPE = /^="(.*)"$|^'([-+=@\d].*)$/;
  * Returns the delimiter that splits a line into the most known column names, or undefined to let
  * Papa Parse guess. Its guess counts fields, so title rows and decimal commas mislead it.
  */
-const findHeaderDelimiter = (text) => {
+export const findHeaderDelimiter = (text) => {
   const lines = text.slice(0, HEADER_SEARCH_LENGTH).split('\n', HEADER_SEARCH_ROW_COUNT);
   const roleCounts = DELIMITERS.map((delimiter) => {
     const candidateLines = lines.filter((line) => line.includes(delimiter));
@@ -39,6 +39,13 @@ const countLineBreaks = (fields) =>
 
 const convertField = (field) => field && cleanText(field).replace(TEXT_ESCAPE, '$1$2');
 
+// Excel opens a file with another locale's delimiter as one column, and saves each line as a field.
+const unwrapLine = (fields, delimiter) => {
+  if (fields.length > 1 || !delimiter || !fields[0].includes(delimiter)) return fields;
+  const { data, errors } = Papa.parse(fields[0], { delimiter });
+  return data.length === 1 && errors.length === 0 ? data[0] : fields;
+};
+
 /** Returns the non-empty rows of CSV or TSV text. A row's `line` is the line that it starts on. */
 export const parseDelimitedText = (rawText) => {
   const text = rawText.replace(/\r\n?/g, '\n').trimEnd();
@@ -51,11 +58,12 @@ export const parseDelimitedText = (rawText) => {
     delimitersToGuess: DELIMITERS,
     // Fast mode splits the whole text before the first step can enforce a limit.
     fastMode: false,
-    step: ({ data: fields, errors, meta }) => {
+    step: ({ data, errors, meta }) => {
       // An unbalanced quote merges the following rows into one field.
       if (errors.some(({ type }) => type === 'Quotes')) {
         throw new AppError('importQuoteUnbalanced', { line });
       }
+      const fields = unwrapLine(data, delimiter);
       if (line > MAX_LINE_COUNT || fields.length > MAX_COLUMN_COUNT) {
         throw new AppError('importContentTooLarge');
       }

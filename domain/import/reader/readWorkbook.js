@@ -4,7 +4,9 @@ import readXlsxFile from 'read-excel-file/universal';
 import { createDay } from '../../days.js';
 import { AppError } from '../../errors.js';
 import { cleanText, hasValue } from './cells.js';
+import { inlineForeignCurrencies } from './currencyFormats.js';
 import { assertSheetRowCount } from './limits.js';
+import { findHeaderDelimiter, parseDelimitedText } from './parseDelimitedText.js';
 
 // 50,000 rows of Airbnb's 21 columns stay within both limits.
 const MAX_UNCOMPRESSED_BYTES = 64 * 1024 ** 2;
@@ -60,13 +62,17 @@ const convertValue = (value) => {
   return cleanText(String(value ?? ''));
 };
 
-// A chart sheet has no `data`.
-const convertSheet = ({ sheet, data = [] }) => ({
-  name: sheet,
-  rows: data
+const convertRows = (grid) => {
+  // A workbook that was saved from a CSV file can have each whole line in its first column.
+  const text = grid[0]?.length === 1 ? grid.map(([value]) => value).join('\n') : '';
+  if (findHeaderDelimiter(text)) return parseDelimitedText(text);
+  return grid
     .map((values, index) => ({ line: index + 1, cells: values.map(convertValue) }))
-    .filter(({ cells }) => cells.some(hasValue)),
-});
+    .filter(({ cells }) => cells.some(hasValue));
+};
+
+// A chart sheet has no `data`.
+const convertSheet = ({ sheet, data = [] }) => ({ name: sheet, rows: convertRows(data) });
 
 /** Resolves to the sheets of an xlsx file as `{ name, rows }`, without their empty rows. */
 export const readWorkbook = async (bytes) => {
@@ -75,7 +81,7 @@ export const readWorkbook = async (bytes) => {
     if (!entries[WORKBOOK_PATH]) throw new AppError('importFileUnsupported');
     assertGridSize(entries);
     // read-excel-file inflates large entries in a Worker, which Hermes lacks; stored ones need none.
-    const sheets = await readXlsxFile(zipSync(entries, { level: 0 }));
+    const sheets = await readXlsxFile(zipSync(inlineForeignCurrencies(entries), { level: 0 }));
     return sheets.map(convertSheet);
   } catch (error) {
     if (error instanceof AppError) throw error;

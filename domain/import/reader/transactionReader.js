@@ -94,6 +94,8 @@ export const createTransactionReader = (table, answers) => {
 
   const { kind, getAmount } = createSignConvention(table, readers);
   const findForeignCurrency = createForeignCurrencyFinder(table, amountRoles);
+  // Beside a zero in an unpaired in or out column, the amount may be in an unrecognised column.
+  const hasUnpairedColumn = amountRoles.length === 1 && amountRoles[0] !== 'amount';
 
   const readRow = (row) => {
     const currency = findForeignCurrency(row);
@@ -102,10 +104,10 @@ export const createTransactionReader = (table, answers) => {
     if (parsed.errorCode) return parsed;
 
     const { values } = parsed;
-    if (amountRoles.every((role) => values[role] === null)) {
-      return { errorCode: 'amountMissing', value: '' };
+    if (amountRoles.every((role) => !values[role])) {
+      const isZero = !hasUnpairedColumn && amountRoles.some((role) => values[role] === 0);
+      return isZero ? { skipCode: 'zeroAmount' } : { errorCode: 'amountMissing', value: '' };
     }
-    if (amountRoles.every((role) => !values[role])) return { skipCode: 'zeroAmount' };
     const signed = getAmount(row, values);
     if (signed.errorCode) return signed;
 

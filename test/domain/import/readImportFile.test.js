@@ -53,6 +53,35 @@ describe('layouts', () => {
     });
   });
 
+  test.each([
+    'Beløp;Mva;Totalt',
+    'Pris;25 % mva;Sum',
+    'Beløp;Avgift;Beløp inkl. mva',
+    'Amount;VAT;Total',
+  ])('reads the amount including VAT under %s', async (names) => {
+    const { rows } = await readLines([`Dato;Leverandør;${names}`, '1.2.26;Lås;1000;250;1250']);
+    expect(rows).toMatchObject([{ amount: 1_250_00 }]);
+  });
+
+  test('reads the amount, not the running total, when the VAT is part of it', async () => {
+    const { rows } = await readLines(['Dato;Tekst;Beløp;Herav mva;Sum', '1.2.26;Lås;500;100;900']);
+    expect(rows).toMatchObject([{ amount: 500_00 }]);
+  });
+
+  test.each([
+    ['a CSV file', createTextFile(['Date,Text,Amount', '"1.2.26,Lås,""-1,249.90"""'])],
+    ['a fully quoted CSV file', createTextFile([`"${HEADER}"`, '"1.2.26;Lås;-1249,90"'])],
+    ['a workbook', createWorkbookFile(createRowsXml([[HEADER], ['1.2.26;Lås;-1249,90']]))],
+  ])('reads %s in which Excel kept each line in one cell', async (name, file) => {
+    const { rows } = await readImportFile(file);
+    expect(rows).toMatchObject([{ line: 2, date: '2026-02-01', text: 'Lås', amount: -1_249_90 }]);
+  });
+
+  test('reads a trailing plus sign', async () => {
+    const { rows } = await readLines([HEADER, '1.2.26;Husleie;12000,00+']);
+    expect(rows).toMatchObject([{ amount: 12_000_00 }]);
+  });
+
   test('derives the end date and gross price that an older Airbnb export lacks', async () => {
     const { rows } = await readLines([
       'Type,Startdato,Netter,Gjest,Beløp,Vertsgebyr',
@@ -93,13 +122,23 @@ describe('rows that are not read', () => {
     ]);
   });
 
-  test.each(['Sum 2026;', 'Sum utgifter;', ';Totalt'])(
-    'skips the dated total row %s',
-    async (cells) => {
-      const result = await readLines(['Dato;Leverandør;Kategori;Beløp', `31.12.26;${cells};499`]);
-      expect(result).toMatchObject({ rows: [], skippedRows: [{ line: 2, code: 'total' }] });
-    },
-  );
+  test.each([
+    'Sum 2026;',
+    'Sum utgifter;',
+    ';Totalt',
+    'Sum desember;',
+    'Totalt 4. kvartal;',
+    'Sum hittil i år;',
+    'Saldo pr. 31.12.;',
+  ])('skips the dated total row %s', async (cells) => {
+    const result = await readLines(['Dato;Leverandør;Kategori;Beløp', `31.12.26;${cells};499`]);
+    expect(result).toMatchObject({ rows: [], skippedRows: [{ line: 2, code: 'total' }] });
+  });
+
+  test('lists a row whose amount may be in an unrecognised column', async () => {
+    const result = await readLines(['Dato;Tekst;Inn;Trukket', '1.2.26;Lås;0,00;499,00']);
+    expect(result.unreadableRows).toMatchObject([{ line: 2, code: 'amountMissing' }]);
+  });
 
   test('reads a supplier whose name starts with Total', async () => {
     const { rows } = await readLines([HEADER, '1.2.26;Total Renhold AS;-499']);
