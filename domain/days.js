@@ -70,6 +70,8 @@ export const getToday = (clock) => getOsloDay(clock.now());
 export const isValidDay = (text) =>
   DAY_PATTERN.test(text) && isExists(getYear(text), getMonthNumber(text) - 1, getDayOfMonth(text));
 
+export const isInYearRange = (day) => getYear(day) >= MIN_YEAR && getYear(day) <= MAX_YEAR;
+
 export const addDays = (day, dayCount) =>
   convertDateToDay(addDaysToDate(convertDayToDate(day), dayCount));
 
@@ -86,8 +88,6 @@ const getEpochDay = (day) =>
 
 /** Returns endDay − startDay, which is 0 for the same day. */
 export const countDaysBetween = (startDay, endDay) => getEpochDay(endDay) - getEpochDay(startDay);
-
-export const getFirstDayOfMonth = (dayOrMonth) => `${getMonth(dayOrMonth)}-01`;
 
 export const countDaysInMonth = (dayOrMonth) => {
   const year = getYear(dayOrMonth);

@@ -3,19 +3,19 @@ import { deriveId } from './ids.js';
 
 // Dates are counted from the start date, so the 31st gives 31 January, 28 February, 31 March.
 const INTERVALS = {
-  weekly: { maxDayCount: 7, advance: (day, count) => addDays(day, 7 * count) },
-  monthly: { maxDayCount: 31, advance: (day, count) => addMonths(day, count) },
-  quarterly: { maxDayCount: 92, advance: (day, count) => addMonths(day, 3 * count) },
-  yearly: { maxDayCount: 366, advance: (day, count) => addMonths(day, 12 * count) },
+  weekly: { maxDayCount: 7, addIntervals: (day, count) => addDays(day, 7 * count) },
+  monthly: { maxDayCount: 31, addIntervals: (day, count) => addMonths(day, count) },
+  quarterly: { maxDayCount: 92, addIntervals: (day, count) => addMonths(day, 3 * count) },
+  yearly: { maxDayCount: 366, addIntervals: (day, count) => addMonths(day, 12 * count) },
 };
 
 const getScheduledDateAfter = ({ frequency, startDate }, day) => {
   if (!day || day < startDate) return startDate;
-  const { maxDayCount, advance } = INTERVALS[frequency];
+  const { maxDayCount, addIntervals } = INTERVALS[frequency];
   // Starting from a lower bound keeps the search short for a rule that is decades old.
   let intervalCount = Math.floor(countDaysBetween(startDate, day) / maxDayCount);
-  while (advance(startDate, intervalCount) <= day) intervalCount += 1;
-  return advance(startDate, intervalCount);
+  while (addIntervals(startDate, intervalCount) <= day) intervalCount += 1;
+  return addIntervals(startDate, intervalCount);
 };
 
 export const deriveInstanceId = (ruleId, day) => deriveId('recurring', ruleId, day);

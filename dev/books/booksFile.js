@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { normalizeBooks } from '../../domain/collections.js';
 import { MAX_YEAR, MIN_YEAR } from '../../domain/days.js';
 import { MAX_AMOUNT } from '../../domain/money.js';
-import { booksFileSchema } from '../../domain/schemas/booksFile.js';
+import { booksFileSchema } from './booksFileSchema.js';
 
 const MAX_REPORTED_ISSUES = 10;
 

@@ -3,6 +3,7 @@ import { filetypemime as detectMimeTypes, register as registerSignature } from '
 import { AppError } from '../errors.js';
 import { MAX_FILE_BYTES } from '../schemas/attachment.js';
 import { MAX_NAME_LENGTH } from '../schemas/fields.js';
+import { truncateText } from '../text.js';
 import { MAX_SOURCE_IMAGE_BYTES } from './limits.js';
 
 export const PDF_MIME = 'application/pdf';
@@ -45,9 +46,5 @@ export const detectAttachmentMime = ({ name, bytes }) => {
 export const createAttachmentName = (name, mime) => {
   const extension = EXTENSION_BY_MIME[mime];
   const baseName = name.replace(PDF_EXTENSION, '').replace(IMAGE_EXTENSION, '');
-  // The replacement drops the first half of a surrogate pair that the slice has split.
-  return (
-    baseName.slice(0, MAX_NAME_LENGTH - extension.length).replace(/[\ud800-\udbff]$/, '') +
-    extension
-  );
+  return truncateText(baseName, MAX_NAME_LENGTH - extension.length) + extension;
 };

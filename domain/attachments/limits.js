@@ -1,12 +1,8 @@
-import {
-  MAX_CONTRACT_PHOTO_BYTES,
-  MAX_CONTRACT_PHOTO_PIXELS,
-  MAX_CONTRACT_PHOTOS,
-} from '../contracts/photoLimits.js';
+import { BYTES_PER_MEGABYTE } from '../files.js';
 import { MAX_FILE_BYTES } from '../schemas/attachment.js';
 
 /** An image above MAX_FILE_BYTES is shrunk, but only up to this size is it decoded at all. */
-export const MAX_SOURCE_IMAGE_BYTES = 50 * 1024 * 1024;
+export const MAX_SOURCE_IMAGE_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 // Documents are limited by area, so that a long, narrow receipt stays readable.
 const DOCUMENT_LIMITS = {
@@ -21,10 +17,11 @@ export const LIMITS_BY_ATTACHMENT_KIND = {
   receipt: DOCUMENT_LIMITS,
   scan: DOCUMENT_LIMITS,
   photo: {
-    maxCount: MAX_CONTRACT_PHOTOS,
+    maxCount: 20,
     acceptsPdf: false,
-    maxBytes: MAX_CONTRACT_PHOTO_BYTES,
-    maxEdgePixels: MAX_CONTRACT_PHOTO_PIXELS,
+    // The lease PDF embeds each JPEG unchanged, so 20 photos use 8 MB of the 10 MB file limit.
+    maxBytes: 400_000,
+    maxEdgePixels: 1600,
     maxAreaPixels: Infinity,
   },
 };

@@ -1,13 +1,13 @@
 import { detectAttachmentMime } from '../attachments/fileChecks.js';
 import { AppError } from '../errors.js';
-import { STORAGE_QUOTA_BYTES, sumFileSizes } from '../files.js';
+import { BYTES_PER_MEGABYTE, STORAGE_QUOTA_BYTES, sumFileSizes } from '../files.js';
 import { BOOKS_FILE_FORMAT } from '../schemas/booksFile.js';
 import { BOOKS_FILE_NAME, parseBackupBooks } from './backupBooks.js';
 import { listRestorableAttachments } from './restorableAttachments.js';
 import { hasZipSignature, listZipEntries, readZipEntry } from './zip/zipReader.js';
 
 // About 500,000 records.
-const MAX_BOOKS_FILE_BYTES = 200 * 1024 ** 2;
+const MAX_BOOKS_FILE_BYTES = 200 * BYTES_PER_MEGABYTE;
 
 const readEntries = async (source) => {
   if (!(await hasZipSignature(source))) throw new AppError('backupNotZip');

@@ -27,15 +27,15 @@ const getMinTermYears = (contract) =>
     : MIN_TERM_YEARS;
 
 /** Whether `contract` has a valid fixed term that is below the statutory minimum. */
-export const isShortTerm = (contract) => {
+export const isBelowMinTerm = (contract) => {
   const { startDate, endDate } = contract;
   if (!isValidDay(startDate) || !isValidDay(endDate)) return false;
   const minTermMonths = getMinTermYears(contract) * MONTHS_PER_YEAR;
   return endDate > startDate && endDate < addDays(addMonths(startDate, minTermMonths), -1);
 };
 
-const getShortTermNote = (contract) => {
-  if (!isShortTerm(contract) || getContractTerms(contract).shortTermReason) return null;
+const getMinTermNote = (contract) => {
+  if (!isBelowMinTerm(contract) || getContractTerms(contract).shortTermReason) return null;
   const details = { minYears: getMinTermYears(contract) };
   return { code: 'termNeedsReason', field: 'endDate', details };
 };
@@ -45,6 +45,6 @@ const getShortTermNote = (contract) => {
  * block saving. Accepts unvalidated form values: an invalid field produces no note.
  */
 export const listContractNotes = (contract) =>
-  [getShortTermNote, getDepositCapNote, getCashDepositNote]
+  [getMinTermNote, getDepositCapNote, getCashDepositNote]
     .map((getNote) => getNote(contract))
     .filter(Boolean);

@@ -1,8 +1,5 @@
 import { MAX_NAME_LENGTH } from '../schemas/fields.js';
-
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
-
-const truncateName = (name) => name.slice(0, MAX_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE, '');
+import { truncateText } from '../text.js';
 
 /**
  * A proposal says what one row of a file becomes. `type` is 'expense', 'payment', 'otherIncome' or
@@ -27,7 +24,7 @@ export const createProposal = ({
   row,
   importKey,
   type,
-  name: truncateName(name),
+  name: truncateText(name, MAX_NAME_LENGTH),
   date,
   amount,
   houseId,

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { BYTES_PER_MEGABYTE } from '../files.js';
 import {
   createEnumField,
   createIntegerField,
@@ -9,7 +10,7 @@ import {
   nameField,
 } from './fields.js';
 
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+export const MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const FILE_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
 
 export const COLLECTION_BY_OWNER_TYPE = {

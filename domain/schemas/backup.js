@@ -7,7 +7,14 @@ import { CONTRACT_STATUSES, PARTIES } from '../contracts/signingStateMachine.js'
 import { attachmentSchema, COLLECTION_BY_OWNER_TYPE } from './attachment.js';
 import { createBooksFileSchema } from './booksFile.js';
 import { contractSchema } from './contract.js';
-import { createEnumField, dayField, idField, instantField, makeOptional } from './fields.js';
+import {
+  addIssue,
+  createEnumField,
+  dayField,
+  idField,
+  instantField,
+  makeOptional,
+} from './fields.js';
 import { houseSchema } from './house.js';
 import { profileSchema } from './profile.js';
 import { RECORD_SCHEMAS } from './recordSchemas.js';
@@ -76,7 +83,7 @@ const requireParents = (books, context) => {
       const parent = getParentReference(record);
       if (!parent || recordKeys.has(createKey(record.houseId, parent))) return;
       const path = [collection, index, record.contractId ? 'contractId' : 'ownerId'];
-      context.addIssue({ code: 'custom', path, message: 'unknown parent' });
+      addIssue(context, path, 'unknown parent');
     });
   }
 };

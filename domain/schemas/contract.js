@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { LANGUAGES } from '../format.js';
 import {
   accountNumberField,
+  addIssue,
   amountField,
   createEnumField,
   createIntegerField,
@@ -14,6 +15,7 @@ import {
   emailField,
   idField,
   instantField,
+  isBlank,
   makeOptional,
   nameField,
   noteField,
@@ -63,17 +65,9 @@ const termsSchema = z.object({
   landlordPhone: makeOptional(createTextField(30)),
 });
 
-const optionalValueSchema = makeOptional(z.unknown());
-
-const isSet = (value) => optionalValueSchema.parse(value) !== undefined;
-
 const requireDepositAccount = ({ deposit, depositType, depositAccount }, context) => {
-  if (depositType === 'account' && deposit > 0 && !isSet(depositAccount)) {
-    context.addIssue({
-      code: 'custom',
-      path: ['depositAccount'],
-      message: 'depositAccountRequired',
-    });
+  if (depositType === 'account' && deposit > 0 && isBlank(depositAccount)) {
+    addIssue(context, ['depositAccount'], 'depositAccountRequired');
   }
 };
 
@@ -108,6 +102,6 @@ export const contractSchema = z.preprocess(
 
 /** Returns `contract.terms` with a default for each unset choice. Unset texts stay undefined. */
 export const getContractTerms = ({ terms }) => {
-  const setEntries = Object.entries(terms ?? {}).filter(([, value]) => isSet(value));
+  const setEntries = Object.entries(terms ?? {}).filter(([, value]) => !isBlank(value));
   return { ...DEFAULT_TERMS, ...Object.fromEntries(setEntries) };
 };

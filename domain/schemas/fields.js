@@ -1,7 +1,7 @@
 // Field schemas validate stored values. Every message is an error code that the app translates.
 import { z } from 'zod/v3';
 
-import { getYear, isValidDay, MAX_YEAR, MIN_YEAR } from '../days.js';
+import { isInYearRange, isValidDay, MAX_YEAR, MIN_YEAR } from '../days.js';
 import { isValidAccountNumber, isValidTaxId, removeSeparators } from '../identifiers.js';
 import { MAX_AMOUNT } from '../money.js';
 import { parseAmount } from '../parseAmount.js';
@@ -10,10 +10,10 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
 
-const isBlank = (value) =>
+export const isBlank = (value) =>
   value === undefined || value === null || (typeof value === 'string' && value.trim() === '');
 
-const withErrorCode = (errorCode) => ({
+const createErrorOptions = (errorCode) => ({
   errorMap: (issue, { data }) => ({ message: isBlank(data) ? 'required' : errorCode }),
 });
 
@@ -32,20 +32,20 @@ export const makeOptional = (schema) => defaultWhenBlank(schema.optional(), unde
 /** An error code may carry one parameter after a colon, which the text shows as {{limit}}. */
 export const createTextField = (maxLength) =>
   z
-    .string(withErrorCode('required'))
+    .string(createErrorOptions('required'))
     .trim()
     .min(1, 'required')
     .max(maxLength, `tooLong:${maxLength}`);
 
-export const createEnumField = (values) => z.enum(values, withErrorCode('required'));
+export const createEnumField = (values) => z.enum(values, createErrorOptions('required'));
 
 export const createNumberField = (min, max, errorCode) =>
-  z.number(withErrorCode(errorCode)).min(min, errorCode).max(max, errorCode);
+  z.number(createErrorOptions(errorCode)).min(min, errorCode).max(max, errorCode);
 
 export const createIntegerField = (min, max, errorCode) =>
   createNumberField(min, max, errorCode).int(errorCode);
 
-export const idField = z.string(withErrorCode('required')).uuid('required');
+export const idField = z.string(createErrorOptions('required')).uuid('required');
 
 export const nameField = createTextField(MAX_NAME_LENGTH);
 
@@ -67,22 +67,20 @@ export const depositField = defaultWhenBlank(
 
 export const yearField = createIntegerField(MIN_YEAR, MAX_YEAR, 'yearOutOfRange');
 
-const isInYearRange = (day) => getYear(day) >= MIN_YEAR && getYear(day) <= MAX_YEAR;
-
 export const dayField = z
-  .string(withErrorCode('dayInvalid'))
+  .string(createErrorOptions('dayInvalid'))
   .refine(isValidDay, (text) => ({ message: isBlank(text) ? 'required' : 'dayInvalid' }))
   .pipe(z.string().refine(isInYearRange, 'yearOutOfRange'));
 
 export const instantField = z.string().datetime();
 
 export const taxIdField = z
-  .string(withErrorCode('taxIdInvalid'))
+  .string(createErrorOptions('taxIdInvalid'))
   .transform(removeSeparators)
   .refine(isValidTaxId, 'taxIdInvalid');
 
 export const accountNumberField = z
-  .string(withErrorCode('accountNumberInvalid'))
+  .string(createErrorOptions('accountNumberInvalid'))
   .transform(removeSeparators)
   .refine(isValidAccountNumber, 'accountNumberInvalid');
 
@@ -92,9 +90,12 @@ export const importFields = {
   importKey: z.string().max(64).optional(),
 };
 
+export const addIssue = (context, path, message) =>
+  context.addIssue({ code: 'custom', path, message });
+
 export const requireEndAfterStart = ({ startDate, endDate }, context) => {
   if (isValidDay(startDate) && isValidDay(endDate) && endDate <= startDate) {
-    context.addIssue({ code: 'custom', path: ['endDate'], message: 'endNotAfterStart' });
+    addIssue(context, ['endDate'], 'endNotAfterStart');
   }
 };
 

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import {
+  addIssue,
   createEnumField,
   createNumberField,
   createTextField,
@@ -24,7 +25,7 @@ const taxSettingSchema = z.object({
 const requireDistinctYears = (taxSettings, context) =>
   taxSettings.forEach(({ fromYear }, index) => {
     if (taxSettings.findIndex((setting) => setting.fromYear === fromYear) < index) {
-      context.addIssue({ code: 'custom', path: [index, 'fromYear'], message: 'yearRepeated' });
+      addIssue(context, [index, 'fromYear'], 'yearRepeated');
     }
   });
 

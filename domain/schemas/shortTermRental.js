@@ -1,4 +1,5 @@
 import {
+  addIssue,
   amountField,
   createObjectSchema,
   dayField,
@@ -12,9 +13,7 @@ import {
 // The form shows one of the two fields, so the error is reported on both.
 const requireOnePrice = ({ monthlyRent, totalPrice }, context) => {
   if ((monthlyRent === undefined) !== (totalPrice === undefined)) return;
-  ['monthlyRent', 'totalPrice'].forEach((field) =>
-    context.addIssue({ code: 'custom', path: [field], message: 'required' }),
-  );
+  ['monthlyRent', 'totalPrice'].forEach((field) => addIssue(context, [field], 'required'));
 };
 
 export const shortTermRentalSchema = createObjectSchema(

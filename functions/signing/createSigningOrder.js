@@ -6,7 +6,7 @@ import {
   PARTIES,
 } from '../../domain/contracts/signingStateMachine.js';
 import { getLeaseFileName } from '../../domain/documents/lease/createLease.js';
-import { getHomeLabel } from '../../domain/documents/lease/sections.js';
+import { getHomeLabel } from '../../domain/documents/homeLabel.js';
 import { AppError } from '../../domain/errors.js';
 import { getHouseIdOfFile } from '../../domain/files.js';
 import { deriveId } from '../../domain/ids.js';

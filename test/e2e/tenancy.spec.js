@@ -1,4 +1,4 @@
-import { addMonths, getFirstDayOfMonth } from '../../domain/days.js';
+import { addMonths, getMonth } from '../../domain/days.js';
 import {
   buildBooks,
   buildContract,
@@ -212,7 +212,7 @@ test.describe('a deposit of 36,000 with 12,360 of rent unpaid', () => {
 });
 
 test('Houses lists what there is to do', async ({ app, signInWithBooks }) => {
-  const startDate = getFirstDayOfMonth(addMonths(TODAY, -1));
+  const startDate = `${getMonth(addMonths(TODAY, -1))}-01`;
   const buildLease = (tenantName, fields) =>
     buildContract({ tenantName, startDate, endDate: null, ...fields });
   const lateLease = buildLease('Ola Hansen');

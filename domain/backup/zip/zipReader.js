@@ -3,6 +3,7 @@
 // Field offsets are those of PKWARE's APPNOTE.TXT, section 4.3. Malformed data throws an Error.
 import { inflateSync, strFromU8 } from 'fflate';
 
+import { BYTES_PER_MEGABYTE } from '../../files.js';
 import { computeCrc32 } from './crc32.js';
 
 export const DEFLATE_METHOD = 8;
@@ -19,7 +20,7 @@ const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_BYTES = 65_535;
 
 // Enough for 300,000 entries.
-const MAX_DIRECTORY_BYTES = 64 * 1024 ** 2;
+const MAX_DIRECTORY_BYTES = 64 * BYTES_PER_MEGABYTE;
 
 const readRange = (source, offset, length) => {
   if (offset + length > source.sizeBytes) {

@@ -1,6 +1,7 @@
 import { getContractTerms } from '../../schemas/contract.js';
 import { createGroup, createHeading, createPageBreak, createPhotoGrid } from '../blocks.js';
-import { getHomeLabel, listLeaseSections } from './sections.js';
+import { getHomeLabel } from '../homeLabel.js';
+import { listLeaseSections } from './sections.js';
 import { LEASE_TEXTS_EN } from './textsEn.js';
 import { LEASE_TEXTS_NB } from './textsNb.js';
 

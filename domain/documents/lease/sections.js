@@ -2,12 +2,14 @@
 // so a long free text must not be first: it would leave the preceding page partly blank.
 import { formatAccountNumber, formatLongDay, formatMoney } from '../../format.js';
 import { DEFAULT_DUE_DAY, INCLUDED_ITEMS } from '../../schemas/contract.js';
+import { joinLines } from '../../text.js';
 import {
   createGroup,
   createLabelValueTable,
   createParagraph,
   createSignatureLines,
 } from '../blocks.js';
+import { getHomeLabel } from '../homeLabel.js';
 
 /** Builds a section from an optional label/value table and paragraphs. Omits falsy paragraphs. */
 const createSection = ({ heading, rows, paragraphs = [] }) => ({
@@ -18,11 +20,7 @@ const createSection = ({ heading, rows, paragraphs = [] }) => ({
   ],
 });
 
-export const joinLines = (lines) => lines.filter(Boolean).join('\n');
-
 const splitLines = (text) => text.split('\n').map((line) => line.replace(/\s+/g, ' ').trim());
-
-export const getHomeLabel = (house) => house.address || house.name;
 
 // Hermes has no Intl.ListFormat.
 const formatList = (items, conjunction) =>

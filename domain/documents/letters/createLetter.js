@@ -8,6 +8,7 @@ import {
 import { getContractTerms } from '../../schemas/contract.js';
 import { computeIndexChangePercent, getBaseRent } from '../../tenancy/indexRise.js';
 import { computeSettlement } from '../../tenancy/settlement.js';
+import { joinLines } from '../../text.js';
 import {
   createGroup,
   createLabelValueTable,
@@ -15,7 +16,7 @@ import {
   createSignatureLines,
   createTable,
 } from '../blocks.js';
-import { getHomeLabel, joinLines } from '../lease/sections.js';
+import { getHomeLabel } from '../homeLabel.js';
 import { LETTER_TEXTS_BY_LANGUAGE } from './texts.js';
 
 const createFiguresTable = ([itemLabel, valueLabel], rows, totalRow) =>

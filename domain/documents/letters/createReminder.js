@@ -1,6 +1,6 @@
 import { formatAccountNumber, formatMoney, formatMonth } from '../../format.js';
 import { getContractTerms } from '../../schemas/contract.js';
-import { getHomeLabel } from '../lease/sections.js';
+import { getHomeLabel } from '../homeLabel.js';
 import { LETTER_TEXTS_BY_LANGUAGE } from './texts.js';
 
 const formatOwedPeriod = (ledger, language) => {

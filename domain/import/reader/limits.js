@@ -1,6 +1,6 @@
 import { AppError } from '../../errors.js';
+import { BYTES_PER_MEGABYTE } from '../../files.js';
 
-const BYTES_PER_MEGABYTE = 1024 ** 2;
 const MAX_FILE_MEGABYTES = 10;
 const MAX_DATA_ROW_COUNT = 50_000;
 

@@ -1,4 +1,4 @@
-import { createDay, getOsloDay, getYear, isValidDay, MAX_YEAR, MIN_YEAR } from '../../days.js';
+import { createDay, getOsloDay, isInYearRange, isValidDay, MIN_YEAR } from '../../days.js';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
 
@@ -85,8 +85,7 @@ export const parseDateCell = (cell, columnOrder) => {
   const { year, month, day } = GROUP_NUMBERS[order];
   const value = createDay(parseYear(match[year]), parseMonth(match[month]), Number(match[day]));
   if (!isValidDay(value)) return { errorCode: 'dateInvalid' };
-  const isInRange = getYear(value) >= MIN_YEAR && getYear(value) <= MAX_YEAR;
-  return isInRange ? { value } : { errorCode: 'yearOutOfRange' };
+  return isInYearRange(value) ? { value } : { errorCode: 'yearOutOfRange' };
 };
 
 export const isDateCell = (cell) =>

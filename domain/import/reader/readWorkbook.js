@@ -3,13 +3,14 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { createDay } from '../../days.js';
 import { AppError } from '../../errors.js';
+import { BYTES_PER_MEGABYTE } from '../../files.js';
 import { cleanText, hasValue } from './cells.js';
 import { inlineForeignCurrencies } from './currencyFormats.js';
 import { assertSheetRowCount } from './limits.js';
 import { findHeaderDelimiter, parseDelimitedText } from './parseDelimitedText.js';
 
 // 50,000 rows of Airbnb's 21 columns stay within both limits.
-const MAX_UNCOMPRESSED_BYTES = 64 * 1024 ** 2;
+const MAX_UNCOMPRESSED_BYTES = 64 * BYTES_PER_MEGABYTE;
 const MAX_GRID_CELL_COUNT = 5_000_000;
 
 const WORKBOOK_PATH = 'xl/workbook.xml';

@@ -26,14 +26,14 @@ export const createSplitAmountFinder = ({ header, rows, columns }) => {
     header.cells.length || Infinity,
   );
 
-  // In a row with no spare cell, a short number after the amount can be a voucher or a balance.
-  const hasSpareCell = (row, index) =>
+  // In a row with no extra cell, a short number after the amount can be a voucher or a balance.
+  const hasExtraCell = (row, index) =>
     row.cells.length > minCellCount || freeTextIndexes.includes(index + 1);
 
   return (row) => {
     if (row.delimiter !== ',') return undefined;
     const splitIndex = amountIndexes.find(
-      (index) => hasSpareCell(row, index) && isSplitAt(row, index),
+      (index) => hasExtraCell(row, index) && isSplitAt(row, index),
     );
     if (splitIndex === undefined) return undefined;
     return `${row.cells[splitIndex]},${row.cells[splitIndex + 1]}`;

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { isShortTerm, listContractNotes } from '../../../domain/contracts/contractNotes';
+import { isBelowMinTerm, listContractNotes } from '../../../domain/contracts/contractNotes';
 import { DEPOSIT_TYPES } from '../../../domain/schemas/contract';
 import { useOptions } from '../../hooks/useOptions';
 import ChipGroup from '../common/ChipGroup';
@@ -40,7 +40,7 @@ const ContractFields = ({ isNew }) => {
         Input={DateBox}
         isClearable
       />
-      {(isShortTerm(values) || Boolean(values.terms.shortTermReason)) && (
+      {(isBelowMinTerm(values) || Boolean(values.terms.shortTermReason)) && (
         <Field name="terms.shortTermReason" label={t('terms.shortTermReason')} Input={TextBox} />
       )}
       <ContractNote note={findNote('endDate')} />

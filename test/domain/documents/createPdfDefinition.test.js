@@ -1,10 +1,7 @@
 import pdfMake from 'pdfmake/build/pdfmake.js';
 import robotoFonts from 'pdfmake/build/vfs_fonts.js';
 
-import {
-  MAX_CONTRACT_PHOTO_BYTES,
-  MAX_CONTRACT_PHOTOS,
-} from '../../../domain/contracts/photoLimits.js';
+import { LIMITS_BY_ATTACHMENT_KIND } from '../../../domain/attachments/limits.js';
 import {
   createHeading,
   createLabelValueTable,
@@ -70,9 +67,8 @@ describe('a lease with the most and largest photos allowed', () => {
   let bytes;
 
   beforeAll(async () => {
-    const photos = Array.from({ length: MAX_CONTRACT_PHOTOS }, () =>
-      buildPhoto(MAX_CONTRACT_PHOTO_BYTES),
-    );
+    const { maxCount, maxBytes } = LIMITS_BY_ATTACHMENT_KIND.photo;
+    const photos = Array.from({ length: maxCount }, () => buildPhoto(maxBytes));
     bytes = await renderPdf(buildLease({ photos }));
   });
 

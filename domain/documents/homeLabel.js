@@ -1,0 +1,1 @@
+export const getHomeLabel = (house) => house.address || house.name;
