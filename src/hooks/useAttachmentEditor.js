@@ -30,6 +30,7 @@ export const useAttachmentEditor = ({ ownerId, kind }) => {
     setEdits(editsRef.current);
   };
 
+  /** Resolves to true if every file was accepted. */
   const addDrafts = async (pickedFiles) => {
     setIsPreparing(true);
     setRefusals([]);
@@ -45,6 +46,7 @@ export const useAttachmentEditor = ({ ownerId, kind }) => {
       }
     }
     setIsPreparing(false);
+    return itemCount === items.length + pickedFiles.length;
   };
 
   const pickFiles = async (source) => {
@@ -68,6 +70,8 @@ export const useAttachmentEditor = ({ ownerId, kind }) => {
     addFrom: async (source) => {
       const pickedFiles = await pickFiles(source);
       preparationRef.current = addDrafts(pickedFiles);
+      await preparationRef.current;
+      preparationRef.current = null;
     },
 
     removeItem: (item) =>
@@ -76,7 +80,9 @@ export const useAttachmentEditor = ({ ownerId, kind }) => {
         : updateEdits({ removed: [...editsRef.current.removed, item] }),
 
     getEdits: async () => {
-      await preparationRef.current;
+      // Saving closes the form, which would hide a refusal that the user has not seen yet.
+      if (preparationRef.current && !(await preparationRef.current))
+        throw new AppError('fileRefused');
       return editsRef.current;
     },
   };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ignoreSecondTap } from '../utils/ignoreSecondTap';
 import { showToast } from '../utils/toast';
 import { useAppForm } from './useAppForm';
 import { useDiscardWarning } from './useDiscardWarning';
@@ -25,6 +26,7 @@ export const useEditorForm = ({
   /** Leaves the screen without asking. */
   const close = (navigate = navigation.goBack) => {
     isClosingRef.current = true;
+    ignoreSecondTap();
     navigate();
   };
 

@@ -12,6 +12,7 @@ import { useIsDarkMode } from '../theme/themedStyles';
 import { LINKING } from './linking';
 import { DARK_NAVIGATION_THEME, HEADER_OPTIONS, LIGHT_NAVIGATION_THEME } from './navigationTheme';
 import RecordGuard from './RecordGuard';
+import { renderStackHeader } from './renderStackHeader';
 import { SIGNED_IN_ROUTES } from './routes';
 import { PROFILE_SETUP_ROUTES, SIGNED_OUT_ROUTES } from './routes/accountRoutes';
 
@@ -22,6 +23,8 @@ const ROUTES_BY_STAGE = {
   profileSetup: PROFILE_SETUP_ROUTES,
   ready: SIGNED_IN_ROUTES,
 };
+
+const SCREEN_OPTIONS = { ...HEADER_OPTIONS, header: renderStackHeader };
 
 const DOCUMENT_TITLE = {
   formatter: (options) => [options?.title, 'Leiebok'].filter(Boolean).join(' · '),
@@ -52,7 +55,7 @@ const RootNavigator = () => {
       documentTitle={DOCUMENT_TITLE}
       fallback={<LoadingState />}
     >
-      <Stack.Navigator screenOptions={HEADER_OPTIONS} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {ROUTES_BY_STAGE[stage].map(({ name, component, titleKey, options }) => (
           <Stack.Screen
             key={name}

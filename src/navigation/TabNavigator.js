@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/common/Icon';
+import { useColumnMargin } from '../hooks/useColumnMargin';
 import { useColors } from '../theme/themedStyles';
-import { COLUMN } from '../theme/tokens';
 import { HEADER_OPTIONS } from './navigationTheme';
 
 const Tab = createBottomTabNavigator();
@@ -18,7 +17,7 @@ const TabNavigator = ({ tabs, hasHeader = false, screenProps }) => {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const columnMargin = useColumnMargin();
 
   const screenOptions = {
     ...HEADER_OPTIONS,
@@ -28,7 +27,7 @@ const TabNavigator = ({ tabs, hasHeader = false, screenProps }) => {
     tabBarLabelStyle: LABEL_STYLE,
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
-      paddingHorizontal: Math.max(0, (width - COLUMN.maxWidth) / 2),
+      paddingHorizontal: columnMargin,
     },
   };
   const bandOptions = {

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/tokens';
 import { showToast } from '../../utils/toast';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
-import Chip from '../common/Chip';
+import Button from '../common/Button';
 import Row from '../common/Row';
 import AttachmentGrid from './AttachmentGrid';
 
@@ -38,22 +38,24 @@ const AttachmentsField = ({ label, editor }) => {
       <AttachmentGrid attachments={items} onRemove={editor.removeItem} />
       <Row>
         {Object.entries(ICON_BY_SOURCE).map(([source, icon]) => (
-          <Chip
+          <Button
             key={source}
+            variant="tinted"
             icon={icon}
             label={t(`attachments.${source}`)}
             disabled={isPreparing || items.length >= maxCount}
             onPress={() => addFrom(source)}
+            style={styles.source}
           />
         ))}
-        {isPreparing && (
-          <ActivityIndicator
-            color={colors.accent}
-            accessible
-            accessibilityLabel={t('attachments.preparing')}
-          />
-        )}
       </Row>
+      {isPreparing && (
+        <ActivityIndicator
+          color={colors.accent}
+          accessible
+          accessibilityLabel={t('attachments.preparing')}
+        />
+      )}
       {editor.isCameraDenied && <Banner message={t('errors.cameraDenied')} />}
       {refusals.map(({ name, error }, index) => (
         <Banner
@@ -67,6 +69,6 @@ const AttachmentsField = ({ label, editor }) => {
   );
 };
 
-const styles = StyleSheet.create({ field: { gap: SPACING.inline } });
+const styles = StyleSheet.create({ field: { gap: SPACING.inline }, source: { flexGrow: 1 } });
 
 export default AttachmentsField;

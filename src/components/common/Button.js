@@ -10,8 +10,11 @@ const LABEL_COLORS = {
   primary: 'onPrimary',
   secondary: 'primary',
   danger: 'danger',
+  tinted: 'primary',
   text: 'primary',
 };
+
+const SMALL_VARIANTS = ['tinted', 'text'];
 
 const Button = ({
   label,
@@ -39,7 +42,7 @@ const Button = ({
       {isLoading && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
       {!isLoading && icon && <Icon name={icon} color={labelColor} />}
       <AppText
-        variant={variant === 'text' ? 'label' : 'cardTitle'}
+        variant={SMALL_VARIANTS.includes(variant) ? 'label' : 'cardTitle'}
         color={labelColor}
         style={styles.label}
       >
@@ -63,6 +66,13 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.primary },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.danger },
+  tinted: {
+    backgroundColor: colors.tint,
+    borderWidth: 1,
+    borderColor: colors.tintBorder,
+    paddingHorizontal: SPACING.inline,
+    gap: SPACING.tight,
+  },
   text: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.tight, gap: SPACING.tight },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

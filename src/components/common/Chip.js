@@ -5,10 +5,18 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** `role` is 'radio', 'checkbox' or, for a chip that only acts, 'button'. */
-const Chip = ({ label, onPress, role = 'button', isSelected = false, icon, ...touchableProps }) => {
+const Chip = ({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  icon,
+  hasMenu = false,
+  ...touchableProps
+}) => {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'secondary';
-  const iconName = icon ?? (isSelected ? 'checkmark' : null);
+  const iconName = icon ?? (isSelected && !hasMenu ? 'checkmark' : null);
 
   return (
     <Touchable
@@ -23,6 +31,7 @@ const Chip = ({ label, onPress, role = 'button', isSelected = false, icon, ...to
       <AppText variant="label" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
+      {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
     </Touchable>
   );
 };

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import AppText from './AppText';
+import LargeAmount from './LargeAmount';
 
 /** A muted label above an amount. Figures share the width of a Row, and wrap when they are long. */
 const Figure = ({ label, amount, variant = 'amount', color = 'ink', testID }) => {
@@ -11,9 +12,13 @@ const Figure = ({ label, amount, variant = 'amount', color = 'ink', testID }) =>
       <AppText variant="meta" color="muted">
         {label}
       </AppText>
-      <AppText variant={variant} color={amount < 0 ? 'danger' : color} testID={testID}>
-        {formatMoney(amount)}
-      </AppText>
+      {variant === 'figure' ? (
+        <LargeAmount amount={amount} color={color} testID={testID} />
+      ) : (
+        <AppText variant={variant} color={amount < 0 ? 'danger' : color} testID={testID}>
+          {formatMoney(amount)}
+        </AppText>
+      )}
     </View>
   );
 };

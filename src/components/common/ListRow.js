@@ -8,12 +8,12 @@ import IconBadge from './IconBadge';
 import Row from './Row';
 
 /** A record or a link in a list. `value` stands at the right; `children` are pills. */
-const ListRow = ({ icon, title, subtitle, value, onPress, children }) => (
-  <Card onPress={onPress && (() => onPress())} style={styles.row}>
+const ListRow = ({ icon, title, subtitle, value, onPress, style, children }) => (
+  <Card onPress={onPress && (() => onPress())} style={[styles.row, style]}>
     {icon && <IconBadge name={icon} />}
     <View style={styles.content}>
       <Row isSpread>
-        <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
+        <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {Boolean(value) && <AppText variant="amount">{value}</AppText>}
@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
   },
   content: { flex: 1, gap: 2 },
+  // The title wraps first, and only a very long value moves to its own line.
+  title: { flex: 1, minWidth: '52%' },
   details: { rowGap: 4 },
   text: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from './EmptyState';
@@ -5,6 +6,10 @@ import Screen from './Screen';
 
 const NotFoundScreen = ({ navigation }) => {
   const { t } = useTranslation();
+
+  // The replaced screen may have added a button for its record.
+  useLayoutEffect(() => navigation.setOptions({ headerRight: undefined }), [navigation]);
+
   return (
     <Screen>
       <EmptyState

@@ -13,7 +13,7 @@ const SelectChip = ({ label, options, value, onChange }) => {
       <Chip
         label={valueLabel}
         aria-label={`${label}: ${valueLabel}`}
-        icon="chevron-down"
+        hasMenu
         isSelected={value !== null}
         onPress={() => setIsOpen(true)}
       />

@@ -1,18 +1,21 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '../../theme/tokens';
+import { getKeyboardProps } from './getKeyboardProps';
 
 /** The base of everything that can be tapped: a role, a full touch target and press feedback. */
-const Touchable = ({ role = 'button', disabled = false, style, ...pressableProps }) => (
+const Touchable = ({ role = 'button', disabled = false, onPress, style, ...pressableProps }) => (
   <Pressable
     role={role}
     disabled={disabled}
+    onPress={onPress}
     style={({ pressed }) => [
       styles.target,
       style,
       pressed && styles.pressed,
       disabled && styles.disabled,
     ]}
+    {...getKeyboardProps({ role, disabled, onPress })}
     {...pressableProps}
   />
 );

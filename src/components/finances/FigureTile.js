@@ -5,18 +5,10 @@ import { useFormat } from '../../hooks/useFormat';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
+import LargeAmount from '../common/LargeAmount';
 import Row from '../common/Row';
 
-const FigureTile = ({
-  label,
-  icon,
-  amount,
-  amountSoFar,
-  color = 'ink',
-  onPress,
-  testID,
-  children,
-}) => {
+const FigureTile = ({ label, icon, amount, amountSoFar, color, onPress, testID, children }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
 
@@ -28,9 +20,7 @@ const FigureTile = ({
         </AppText>
         <Icon name={icon} size={18} />
       </Row>
-      <AppText variant="figure" color={amount < 0 ? 'danger' : color} testID={testID}>
-        {formatMoney(amount)}
-      </AppText>
+      <LargeAmount amount={amount} color={color} testID={testID} />
       {amountSoFar !== undefined && (
         <AppText variant="meta" color="secondary">
           {t('finances.soFar', { amount: formatMoney(amountSoFar) })}
@@ -41,8 +31,6 @@ const FigureTile = ({
   );
 };
 
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: 2 },
-});
+const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: 2 } });
 
 export default FigureTile;

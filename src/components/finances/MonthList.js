@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createMonth } from '../../../domain/days';
 import { useFormat } from '../../hooks/useFormat';
 import { capitalize } from '../../utils/capitalize';
-import ListRow from '../common/ListRow';
+import ListGroup from '../common/ListGroup';
 
 const MonthList = ({ year, months, onOpenLines }) => {
   const { t } = useTranslation();
@@ -15,15 +15,13 @@ const MonthList = ({ year, months, onOpenLines }) => {
       .map((figure) => `${t(`figures.${figure}`)}\u00a0${formatAmount(totals[figure])}`)
       .join(' · ');
 
-  return months.map((totals, index) => (
-    <ListRow
-      key={index}
-      title={capitalize(getMonthName(index + 1))}
-      subtitle={describeMonth(totals)}
-      value={formatMoney(totals.income - totals.expenses - totals.depreciation)}
-      onPress={() => onOpenLines({ month: createMonth(year, index + 1) })}
-    />
-  ));
+  const rows = months.map((totals, index) => ({
+    title: capitalize(getMonthName(index + 1)),
+    subtitle: describeMonth(totals),
+    value: formatMoney(totals.income - totals.expenses - totals.depreciation),
+    onPress: () => onOpenLines({ month: createMonth(year, index + 1) }),
+  }));
+  return <ListGroup rows={rows} />;
 };
 
 export default MonthList;

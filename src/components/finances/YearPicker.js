@@ -34,6 +34,9 @@ const YearPicker = ({ year, onChange }) => {
   );
 };
 
-const styles = StyleSheet.create({ picker: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  // The margin aligns the first arrow, not its touch target, with the content below.
+  picker: { flexDirection: 'row', alignItems: 'center', marginLeft: -12 },
+});
 
 export default YearPicker;

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { SPACING } from '../../theme/tokens';
+import Columns from '../common/Columns';
 import Pill from '../common/Pill';
-import Row from '../common/Row';
 import FigureTile from './FigureTile';
 
 const TILES = [
@@ -21,7 +20,7 @@ const YearTotals = ({ report, reportSoFar, onOpenLines, onExplainTax }) => {
   const { formatMoney } = useFormat();
 
   return (
-    <Row style={styles.tiles}>
+    <Columns count={2} gap={SPACING.betweenCards}>
       {TILES.map(({ figure, kind, ...tileProps }) => (
         <FigureTile
           key={figure}
@@ -37,10 +36,8 @@ const YearTotals = ({ report, reportSoFar, onOpenLines, onExplainTax }) => {
           )}
         </FigureTile>
       ))}
-    </Row>
+    </Columns>
   );
 };
-
-const styles = StyleSheet.create({ tiles: { alignItems: 'stretch', gap: SPACING.betweenCards } });
 
 export default YearTotals;

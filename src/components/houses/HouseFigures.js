@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentYear, useYearReport } from '../../hooks/useBooks';
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../common/AppText';
+import Columns from '../common/Columns';
 import Figure from '../common/Figure';
-import Row from '../common/Row';
 
 /** A house's income, expenses and net for the current year. */
 const HouseFigures = ({ houseId }) => {
@@ -16,11 +16,11 @@ const HouseFigures = ({ houseId }) => {
 
   return (
     <>
-      <Row>
+      <Columns count={3}>
         <Figure label={t('figures.income')} amount={totals.income} />
         <Figure label={t('figures.expenses')} amount={totals.expenses} />
         <Figure label={t('figures.shortNet')} amount={totals.net} />
-      </Row>
+      </Columns>
       {totals.depreciation > 0 && (
         <AppText variant="meta" color="muted">
           {t('houses.afterDepreciation', { amount: formatMoney(totals.depreciation) })}

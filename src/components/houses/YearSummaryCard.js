@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentYear, useYearReport } from '../../hooks/useBooks';
 import { RAISED } from '../../theme/tokens';
 import Card from '../common/Card';
+import Columns from '../common/Columns';
 import Figure from '../common/Figure';
-import Row from '../common/Row';
 
 const YearSummaryCard = () => {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ const YearSummaryCard = () => {
 
   return (
     <Card style={RAISED} onPress={() => navigation.navigate('Finances', { year })}>
-      <Row>
+      <Columns count={2}>
         <Figure
           variant="figure"
           label={t('houses.yearNet', { year })}
@@ -29,7 +29,7 @@ const YearSummaryCard = () => {
           amount={taxDue}
           testID="year-tax"
         />
-      </Row>
+      </Columns>
     </Card>
   );
 };

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { normalizeSupplier } from '../../../domain/expenses/suppliers';
 import { selectKnownSuppliers } from '../../store/booksSelectors';
 import Chip from '../common/Chip';
-import Row from '../common/Row';
+import ChipScroller from '../common/ChipScroller';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -27,7 +27,7 @@ const SupplierSuggestions = ({ recallsHouse }) => {
 
   if (suggestions.length === 0) return null;
   return (
-    <Row>
+    <ChipScroller>
       {suggestions.map((suggestion) => (
         <Chip
           key={suggestion.supplier}
@@ -36,7 +36,7 @@ const SupplierSuggestions = ({ recallsHouse }) => {
           onPress={() => applySuggestion(suggestion)}
         />
       ))}
-    </Row>
+    </ChipScroller>
   );
 };
 

@@ -42,13 +42,19 @@ const FailedEntryCard = ({ entry }) => {
   const { choose, confirm } = useDialog();
   const houseOptions = useHouseOptions();
   const isDelete = entry.fields === null;
-  const deletedRecord = useRecord(entry.collection, isDelete ? entry.id : undefined);
-  const { name, amount, day } = summarizeRecord(entry.fields ?? deletedRecord);
-  const details = [
-    isDelete && t('sync.deletion'),
-    day && formatDay(day),
-    amount && formatMoney(amount),
-  ].filter(Boolean);
+  const isConflict = entry.failureCode === 'changedElsewhere';
+  const storedRecord = useRecord(entry.collection, isDelete || isConflict ? entry.id : undefined);
+  const { name, ...ownSummary } = summarizeRecord(entry.fields ?? storedRecord);
+  const formatSummary = (summary) =>
+    [
+      summary.name,
+      summary.day && formatDay(summary.day),
+      summary.amount && formatMoney(summary.amount),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const details = formatSummary({ ...ownSummary, name: isDelete && t('sync.deletion') });
+  const otherDetails = isConflict && formatSummary(summarizeRecord(storedRecord));
   const canRetry = !FINAL_FAILURE_CODES.includes(entry.failureCode);
   const canMove =
     !canRetry &&
@@ -76,17 +82,22 @@ const FailedEntryCard = ({ entry }) => {
   return (
     <Card>
       <AppText variant="cardTitle">{name ?? t('sync.change')}</AppText>
-      {details.length > 0 && (
+      {Boolean(details) && (
         <AppText variant="meta" color="secondary">
-          {details.join(' · ')}
+          {details}
         </AppText>
       )}
       <AppText color="danger">{getErrorMessage(t, { code: entry.failureCode })}</AppText>
+      {Boolean(otherDetails) && (
+        <AppText variant="meta" color="secondary">
+          {t('sync.otherVersion', { details: otherDetails })}
+        </AppText>
+      )}
       <Row>
         {canRetry && (
           <Button
             variant="secondary"
-            label={t(entry.failureCode === 'changedElsewhere' ? 'sync.keepMine' : 'common.retry')}
+            label={t(isConflict ? 'sync.keepMine' : 'common.retry')}
             onPress={retry.run}
           />
         )}

@@ -34,7 +34,7 @@ export const en = {
   settings: {
     title: 'Settings',
     currency: 'Currency',
-    currencyName: 'NOK',
+    currencyName: 'Norwegian kroner (NOK)',
     language: 'Language',
     data: 'Your data',
     account: 'Account',
@@ -98,7 +98,7 @@ export const nb = {
   settings: {
     title: 'Innstillinger',
     currency: 'Valuta',
-    currencyName: 'NOK',
+    currencyName: 'Norske kroner (NOK)',
     language: 'Språk',
     data: 'Dataene dine',
     account: 'Konto',

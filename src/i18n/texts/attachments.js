@@ -24,6 +24,8 @@ export const en = {
     cameraDenied:
       'Leiebok has no access to the camera, so you can choose a file instead. You can allow the camera in your device settings.',
     tooManyFiles: 'There is room for {{maxCount}} files here.',
+    fileRefused:
+      'Not saved yet, because a file could not be added. Save again to go on without it.',
     fileEmpty: 'The file is empty.',
     fileTooLarge: 'The file is larger than 10 MB.',
     imageTooLarge: 'The image is larger than 50 MB, which is too large to shrink to 10 MB.',
@@ -64,6 +66,8 @@ export const nb = {
     cameraDenied:
       'Leiebok har ikke tilgang til kameraet, så du kan velge en fil i stedet. Du kan gi tilgang i innstillingene på enheten.',
     tooManyFiles: 'Det er plass til {{maxCount}} filer her.',
+    fileRefused:
+      'Ikke lagret ennå, fordi en fil ikke kunne legges til. Lagre på nytt for å fortsette uten den.',
     fileEmpty: 'Filen er tom.',
     fileTooLarge: 'Filen er større enn 10 MB.',
     imageTooLarge: 'Bildet er større enn 50 MB, og for stort til å krympes til 10 MB.',

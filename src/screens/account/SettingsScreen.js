@@ -4,9 +4,7 @@ import { useSelector } from 'react-redux';
 import LanguageChips from '../../components/account/LanguageChips';
 import SignOutButton from '../../components/account/SignOutButton';
 import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
-import DetailRow from '../../components/common/DetailRow';
-import ListRow from '../../components/common/ListRow';
+import ListGroup from '../../components/common/ListGroup';
 import Screen from '../../components/common/Screen';
 import SectionTitle from '../../components/common/SectionTitle';
 import { useFormat } from '../../hooks/useFormat';
@@ -24,49 +22,58 @@ const SettingsScreen = ({ navigation }) => {
   const syncSummary = useSyncSummary();
   const editProfile = () => navigation.navigate('ProfileForm');
 
+  const profileRows = [
+    { icon: 'person-outline', title: name, subtitle: email, onPress: editProfile },
+    {
+      icon: 'id-card-outline',
+      title: t('profile.taxId'),
+      subtitle: taxId ? maskTaxId(taxId) : t('profile.notSet'),
+      onPress: editProfile,
+    },
+    {
+      icon: 'calculator-outline',
+      title: t('profile.taxRate'),
+      subtitle: formatRate(taxRate),
+      onPress: editProfile,
+    },
+    { icon: 'cash-outline', title: t('settings.currency'), subtitle: t('settings.currencyName') },
+  ];
+  const dataRows = [
+    {
+      icon: 'enter-outline',
+      title: t('import.link'),
+      subtitle: t('import.linkHint'),
+      onPress: () => navigation.navigate('Import'),
+    },
+    {
+      icon: 'cloud-done-outline',
+      title: t('sync.title'),
+      subtitle: syncSummary?.text ?? t('sync.doneTitle'),
+      onPress: () => navigation.navigate('SyncStatus'),
+    },
+    {
+      icon: 'archive-outline',
+      title: t('backup.title'),
+      subtitle: t('backup.subtitle'),
+      onPress: () => navigation.navigate('Backup'),
+    },
+    {
+      icon: 'refresh-outline',
+      title: t('restore.title'),
+      subtitle: t('restore.subtitle'),
+      onPress: () => navigation.navigate('Restore'),
+    },
+  ];
+
   return (
     <Screen>
-      <ListRow icon="person-outline" title={name} subtitle={email} onPress={editProfile} />
-      <Card>
-        <DetailRow
-          label={t('profile.taxId')}
-          value={taxId ? maskTaxId(taxId) : t('profile.notSet')}
-          onPress={editProfile}
-        />
-        <DetailRow label={t('profile.taxRate')} value={formatRate(taxRate)} onPress={editProfile} />
-      </Card>
-      <Card>
-        <DetailRow label={t('settings.currency')} value={t('settings.currencyName')} />
-      </Card>
+      <ListGroup rows={profileRows} />
 
       <SectionTitle title={t('settings.language')} />
       <LanguageChips />
 
       <SectionTitle title={t('settings.data')} />
-      <ListRow
-        icon="enter-outline"
-        title={t('import.link')}
-        subtitle={t('import.linkHint')}
-        onPress={() => navigation.navigate('Import')}
-      />
-      <ListRow
-        icon="cloud-done-outline"
-        title={t('sync.title')}
-        subtitle={syncSummary?.text ?? t('sync.doneTitle')}
-        onPress={() => navigation.navigate('SyncStatus')}
-      />
-      <ListRow
-        icon="archive-outline"
-        title={t('backup.title')}
-        subtitle={t('backup.subtitle')}
-        onPress={() => navigation.navigate('Backup')}
-      />
-      <ListRow
-        icon="refresh-outline"
-        title={t('restore.title')}
-        subtitle={t('restore.subtitle')}
-        onPress={() => navigation.navigate('Restore')}
-      />
+      <ListGroup rows={dataRows} />
 
       <SectionTitle title={t('settings.account')} />
       <SignOutButton />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getYear } from '../../../domain/days';
 import { hasFigures } from '../../../domain/tax/explanation';
@@ -19,6 +20,7 @@ import TaxExplanation from '../../components/tax/TaxExplanation';
 import YearTaxNotes from '../../components/tax/YearTaxNotes';
 import { useToday, useYearReport } from '../../hooks/useBooks';
 import { useHouseOptions } from '../../hooks/useOptions';
+import { SPACING } from '../../theme/tokens';
 
 const FinancesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -52,7 +54,7 @@ const FinancesScreen = ({ navigation, route }) => {
   return (
     <Screen>
       <IncompleteRestoreBanner />
-      <Row isSpread>
+      <Row isSpread style={styles.filters}>
         <YearPicker year={year} onChange={(newYear) => navigation.setParams({ year: newYear })} />
         <SelectChip
           label={t('fields.house')}
@@ -104,5 +106,7 @@ const FinancesScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ filters: { columnGap: 0, rowGap: SPACING.inline } });
 
 export default FinancesScreen;

@@ -48,7 +48,12 @@ const ExpenseFormScreen = ({ navigation, route }) => {
       else await records.saveRecord('expenses', { ...fields, id }, attachmentEdits);
     },
   });
-  const isRecurring = useWatch({ control: form.control, name: 'isRecurring' });
+  const [isRecurring, selectedHouseId] = useWatch({
+    control: form.control,
+    name: ['isRecurring', 'houseId'],
+  });
+  // They differ if another device deletes the selected house and leaves one.
+  const hasHouseField = !onlyHouseId || selectedHouseId !== onlyHouseId;
   const editRule = () => navigation.replace('RecurringRuleForm', { ruleId: rule.id });
 
   return (
@@ -59,15 +64,15 @@ const ExpenseFormScreen = ({ navigation, route }) => {
           action={{ label: t('recurring.editRule'), onPress: editRule }}
         />
       )}
+      <AttachmentsField label={t('expenses.attachments')} editor={attachmentEditor} />
       <Field name="amount" label={t('fields.amount')} Input={MoneyBox} autoFocus={!expense} />
       <Field name="supplier" label={t('expenses.supplier')} Input={TextBox} autoCorrect={false} />
       {!expense && <SupplierSuggestions recallsHouse={!houseId} />}
-      {!onlyHouseId && (
+      {hasHouseField && (
         <Field name="houseId" label={t('fields.house')} Input={ChipGroup} options={houseOptions} />
       )}
       <CategoryField name="category" />
       <Field name="date" label={t('fields.date')} Input={DateBox} />
-      <AttachmentsField label={t('expenses.attachments')} editor={attachmentEditor} />
       {!expense && (
         <SwitchField
           name="isRecurring"

@@ -1,0 +1,2 @@
+// On a phone, the system activates the focused control.
+export const getKeyboardProps = () => ({});

@@ -1,0 +1,2 @@
+// A phone uses the system's navigation bar.
+export const renderStackHeader = undefined;
