@@ -101,6 +101,37 @@ test('a denied camera falls back to the file picker, with a note', async () => {
   expect(screen.getByLabelText('Open Faktura.pdf')).toBeVisible();
 });
 
+describe('when Save is tapped during the check of a file that is then refused', () => {
+  beforeEach(async () => {
+    let finishReading;
+    const file = {
+      size: 4,
+      arrayBuffer: () => new Promise((resolve) => (finishReading = resolve)),
+    };
+    jest
+      .spyOn(adapters.filePicker, 'pickFiles')
+      .mockResolvedValueOnce([{ name: 'page.pdf', file }]);
+    await act(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Files' }));
+    });
+    await act(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    });
+    await act(async () => finishReading(new ArrayBuffer(4)));
+  });
+
+  test('the form stays open and shows the refusal', () => {
+    expect(screen.getByText('page.pdf was not added')).toBeVisible();
+    expect(screen.getByText(/^Not saved yet/)).toBeVisible();
+    expect(listSaved('expenses')).toEqual([]);
+  });
+
+  test('a second Save stores the expense', async () => {
+    await pressButton('Save');
+    expect(listSaved('expenses')).toMatchObject([{ supplier: 'Maxbo' }]);
+  });
+});
+
 test('a double tap on Save writes once', async () => {
   const saveButton = screen.getByRole('button', { name: 'Save' });
   await act(async () => {

@@ -66,7 +66,8 @@ const SubmissionScreen = ({ navigation, route }) => {
   };
 
   return (
-    <Screen footer={renderFooter()}>
+    // The content has no control, so the scroll view itself takes the keyboard's focus.
+    <Screen footer={renderFooter()} scrollViewProps={{ tabIndex: 0 }}>
       <AppText variant="section">{`${year} · ${t(`formTypes.${formType}`)}`}</AppText>
       <SubmissionBanner submission={submission} />
       {needsCorrection && <ChangesSinceFiling changes={changes} />}
