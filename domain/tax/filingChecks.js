@@ -1,13 +1,17 @@
 // A check asks the landlord to review something. It never prevents filing.
+import { addMonths } from '../days.js';
 import { convertKronerToOre, sumAmounts } from '../money.js';
 import { filterLines } from '../report/filterLines.js';
-import { getYearPeriod, intersectPeriods } from '../periods.js';
+import { getYearPeriod, intersectPeriods, isInPeriod } from '../periods.js';
 import { sortBy } from '../sortBy.js';
+import { computeCoveredDamage, findSettlement } from '../tenancy/settlement.js';
 import { getTenancyTerms, isSigned } from '../tenancy/terms.js';
 import { COST_FIELD_BY_CATEGORY } from './categories.js';
 import { DECLINING_BALANCE_PERCENT, getRates } from './rates.js';
 
 const UNSIGNED_STATUSES = ['draft', 'sent', 'partially_signed'];
+const REPAIR_CATEGORIES = ['maintenance', 'cleaning'];
+const REPAIR_MARGIN_MONTHS = 6;
 
 // Skatteetaten's own checks of a rental element. `limit` is in kroner.
 const COST_CHECKS = [
@@ -54,6 +58,26 @@ const checkUnsignedContracts = (contracts, yearPeriod) => {
   return recordIds.length > 0 ? [{ code: 'unsignedContracts', recordIds }] : [];
 };
 
+// A repair that the deposit paid for is not deductible, and only the landlord knows which it is.
+const checkRepairs = ({ lines, report }, contracts, tenancyChanges) => {
+  if (!report.ordinary) return [];
+  const hasRepairNear = (day) => {
+    const period = {
+      startDate: addMonths(day, -REPAIR_MARGIN_MONTHS),
+      endDate: addMonths(day, REPAIR_MARGIN_MONTHS),
+    };
+    return lines.some(
+      ({ category, date }) => REPAIR_CATEGORIES.includes(category) && isInPeriod(date, period),
+    );
+  };
+  const amount = sumAmounts(contracts, (contract) => {
+    const settlement = findSettlement(contract, tenancyChanges);
+    if (!settlement || !hasRepairNear(settlement.date)) return 0;
+    return computeCoveredDamage(contract.deposit, settlement);
+  });
+  return amount > 0 ? [{ code: 'repairsPaidByDeposit', amount }] : [];
+};
+
 const checkCosts = ({ kostnaderVedUtleie: costs = {} }) =>
   COST_CHECKS.map(({ code, fields, limit }) => ({
     code,
@@ -83,6 +107,7 @@ export const listFilingChecks = (books, houseYears, year) => {
       ...checkReceipts(houseYear, attachmentOwnerIds),
       ...checkOverlaps(contracts, books.tenancyChanges, yearPeriod),
       ...checkUnsignedContracts(contracts, yearPeriod),
+      ...checkRepairs(houseYear, contracts, books.tenancyChanges),
       ...elements.flatMap(checkCosts),
       ...elements.flatMap((element) => checkDepreciationRate(element, year)),
     ].map((check) => ({ ...check, houseId: house.id }));

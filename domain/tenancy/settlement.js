@@ -14,6 +14,12 @@ export const computeSettlement = (deposit, { arrears, damage }) => ({
   shortfall: Math.max(0, arrears + damage - deposit),
 });
 
+/** Returns the part of the deposit that the landlord keeps for damage. */
+export const computeCoveredDamage = (deposit, settlement) => {
+  const { coveredArrears, refund } = computeSettlement(deposit, settlement);
+  return deposit - coveredArrears - refund;
+};
+
 /** Returns the unpaid rent through the month of `today`, as if the deposit were untouched. */
 export const computeArrearsBeforeDeposit = (contract, { tenancyChanges, payments }, today) => {
   const otherPayments = payments.filter(({ kind }) => kind !== 'from_deposit');

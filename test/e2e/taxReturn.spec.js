@@ -44,6 +44,26 @@ test('the tax sheet copies a figure as plain digits', async ({ app, context, sig
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe('120000');
 });
 
+test('the tax sheet saves the declining balance before it shows its figures', async ({
+  app,
+  signInWithBooks,
+}) => {
+  const depreciationItems = [buildDepreciationItem({ cost: 60_000_00, lifetimeYears: 3 })];
+  const landlord = await signInWithBooks(
+    buildOneFlatBooks({ depreciationItems }),
+    '/tax/2026/sheet',
+  );
+  await expect(app.getButton('Switch and show the figures')).toBeVisible();
+  await expect(app.getText('Figures for 2026')).toBeHidden();
+
+  await app.tapButton('Switch and show the figures');
+
+  await expect(app.getFigure('field-nettoLeieinntektForAndel')).toHaveText('88,000 kr');
+  await expect
+    .poll(() => listRecords(landlord, 'houses'))
+    .toMatchObject([{ decliningFromYear: 2026 }]);
+});
+
 test('Houses reminds of last year until it is filed by hand', async ({ app, signInWithBooks }) => {
   const contract = buildContract({ startDate: `${THIS_YEAR - 1}-01-01`, endDate: null });
   const landlord = await signInWithBooks(buildBooks({ contracts: [contract] }));

@@ -10,8 +10,11 @@ import FilingChecksRow from './FilingChecksRow';
 import HouseNotes from './HouseNotes';
 import ReturnSections from './ReturnSections';
 
-/** Shows a `preview` from useReturnPreview: what to settle first, the figures and the notes. */
-const ReturnPreview = ({ preview, title, isCopyable }) => {
+/**
+ * Shows a `preview` from useReturnPreview: the blockers and choices, the figures and the notes.
+ * A `figuresPlaceholder` element replaces the figures.
+ */
+const ReturnPreview = ({ preview, title, isCopyable, figuresPlaceholder }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { year, payload, blockers, ceilingSwitches, omissions, notes } = preview;
@@ -39,7 +42,8 @@ const ReturnPreview = ({ preview, title, isCopyable }) => {
           onChange={(isSwitched) => preview.setIsSwitched(ceilingSwitch.houseId, isSwitched)}
         />
       ))}
-      {payload.fastEiendom.length > 0 && (
+      {figuresPlaceholder}
+      {payload.fastEiendom.length > 0 && !figuresPlaceholder && (
         <>
           <FilingChecksRow year={year} />
           <SectionTitle title={title} />

@@ -56,6 +56,7 @@ export const en = {
     copy: 'Copy {{label}}',
     copied: 'Copied {{text}}',
     derived: 'Skatteetaten calculates this.',
+    confirmSwitch: 'Switch and show the figures',
     markFiled: 'I have filed this myself',
   },
   errors: {
@@ -133,6 +134,7 @@ export const nb = {
     copy: 'Kopier {{label}}',
     copied: 'Kopierte {{text}}',
     derived: 'Skatteetaten regner ut dette.',
+    confirmSwitch: 'Bytt og vis tallene',
     markFiled: 'Jeg har levert dette selv',
   },
   errors: {

@@ -33,7 +33,7 @@ export const en = {
     message:
       'Straight-line depreciation comes to {{straightLine}}, but the law allows at most {{ceiling}} for this year.',
     switch: 'Use declining balance from {{year}}',
-    switchHint: 'Deducts {{amount}} now and the rest later. It is saved when you file.',
+    switchHint: 'Deducts {{amount}} now and the rest later.',
     keep: 'Keep straight line',
     keepHint: 'Deducts {{amount}}, which is more than the law allows.',
   },
@@ -68,6 +68,8 @@ export const en = {
       'This contract was never signed, so its rent is not counted. Mark it as signed if the tenant moved in.',
     unsignedContracts_other:
       'These contracts were never signed, so their rent is not counted. Mark them as signed if the tenants moved in.',
+    repairsPaidByDeposit:
+      'You kept {{amount}} of a deposit for damage, and you deduct maintenance or cleaning. If the repair is among those expenses, reduce it by what the deposit paid.',
     costsNeedDocumentation:
       'Maintenance and other costs come to {{amount}}. Skatteetaten wants documentation above {{limit}}.',
     commonCostsHigh:
@@ -113,7 +115,7 @@ export const nb = {
     message:
       'Lineær avskrivning gir {{straightLine}}, men loven tillater høyst {{ceiling}} dette året.',
     switch: 'Bruk saldoavskrivning fra {{year}}',
-    switchHint: 'Gir {{amount}} i fradrag nå og resten senere. Valget lagres når du leverer.',
+    switchHint: 'Gir {{amount}} i fradrag nå og resten senere.',
     keep: 'Behold lineær avskrivning',
     keepHint: 'Gir {{amount}} i fradrag, som er mer enn loven tillater.',
   },
@@ -148,6 +150,8 @@ export const nb = {
       'Denne kontrakten ble aldri signert, så leien telles ikke med. Merk den som signert hvis leietakeren flyttet inn.',
     unsignedContracts_other:
       'Disse kontraktene ble aldri signert, så leien telles ikke med. Merk dem som signert hvis leietakerne flyttet inn.',
+    repairsPaidByDeposit:
+      'Du beholdt {{amount}} av et depositum for skader, og trekker fra vedlikehold eller renhold. Er reparasjonen blant de utgiftene, må du redusere den med det depositumet dekket.',
     costsNeedDocumentation:
       'Vedlikehold og andre kostnader er på {{amount}}. Skatteetaten vil ha dokumentasjon over {{limit}}.',
     commonCostsHigh:

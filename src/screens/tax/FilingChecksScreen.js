@@ -17,6 +17,7 @@ import { selectTaxReturn } from '../../store/taxSelectors';
 // The other checks are about contracts, which are listed below the check.
 const LINE_FILTERS_BY_CHECK = {
   expensesWithoutReceipt: { kind: 'expense', receipt: 'missing' },
+  repairsPaidByDeposit: { kind: 'expense' },
   costsNeedDocumentation: { kind: 'expense' },
   commonCostsHigh: { category: 'common_costs' },
   insuranceHigh: { category: 'insurance' },

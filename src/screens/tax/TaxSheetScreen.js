@@ -29,10 +29,17 @@ const TaxSheetScreen = ({ route }) => {
     { hasInlineError: true },
   );
 
-  const footer =
-    submission && isFiled(submission) ? (
-      <SubmissionBanner submission={submission} />
-    ) : (
+  // A figure can be typed in at skatteetaten.no without another tap here, so the switch that it
+  // depends on is saved before it is shown.
+  const hasUnsavedSwitch = preview.switchedHouseIds.length > 0;
+  const methodSwitch = useAction(() =>
+    tax.switchToDecliningBalance({ year, houseIds: preview.switchedHouseIds }),
+  );
+
+  const renderFooter = () => {
+    if (hasUnsavedSwitch) return null;
+    if (submission && isFiled(submission)) return <SubmissionBanner submission={submission} />;
+    return (
       <>
         <ErrorBanner error={filing.error} />
         <Button
@@ -43,14 +50,28 @@ const TaxSheetScreen = ({ route }) => {
         />
       </>
     );
+  };
+
+  const switchButton = (
+    <Button
+      label={t('taxSheet.confirmSwitch')}
+      isLoading={methodSwitch.isRunning}
+      onPress={methodSwitch.run}
+    />
+  );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={renderFooter()}>
       <IncompleteRestoreBanner />
       {preview.blockers.length === 0 && (
         <AppText color="secondary">{t('taxSheet.instructions', { year })}</AppText>
       )}
-      <ReturnPreview preview={preview} title={t('taxSheet.figuresTitle', { year })} isCopyable />
+      <ReturnPreview
+        preview={preview}
+        title={t('taxSheet.figuresTitle', { year })}
+        isCopyable
+        figuresPlaceholder={hasUnsavedSwitch && switchButton}
+      />
     </Screen>
   );
 };

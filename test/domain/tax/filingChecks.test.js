@@ -6,6 +6,7 @@ import {
   buildEndChange,
   buildExpense,
   buildHouse,
+  buildSettlement,
   buildStay,
   HOUSE_ID,
 } from '../../support/books.js';
@@ -33,6 +34,25 @@ describe('checks before filing', () => {
       },
     ]);
   });
+
+  test.each([
+    [{ damage: 2_500_00 }, {}, 2_500_00],
+    [{ damage: 2_500_00, arrears: 29_000_00 }, {}, 1_000_00],
+    [{ damage: 0 }, {}, undefined],
+    [{ damage: 2_500_00 }, { category: 'insurance' }, undefined],
+    [{ damage: 2_500_00 }, { date: '2026-12-11' }, undefined],
+  ])(
+    'a settlement of %j and an expense of %j query repairs of %s',
+    (deductions, expense, expected) => {
+      const contract = buildContract();
+      const checks = listChecks({
+        contracts: [contract],
+        tenancyChanges: [buildSettlement(contract, deductions)],
+        expenses: [buildExpense(expense)],
+      });
+      expect(checks.find(({ code }) => code === 'repairsPaidByDeposit')?.amount).toBe(expected);
+    },
+  );
 
   test('an expense that is not deducted needs no receipt', () => {
     expect(
