@@ -66,9 +66,6 @@ export const isLate = (ledger) => ledger.hasPayments && ledger.owed > 0;
 export const listPayments = (contract, payments, kind) =>
   payments.filter((payment) => payment.contractId === contract.id && payment.kind === kind);
 
-/** Returns the part of the write-offs that a later payment or a change of terms has made void. */
-export const getExcessWriteOff = ({ credit, writtenOff }) => Math.min(credit, writtenOff);
-
 /** Returns the arrears of all signed contracts. One tenant's credit offsets no other's arrears. */
 export const computeTotalOwed = (books, today) =>
   sumAmounts(books.contracts, (contract) => computeLedger(contract, books, today).owed);

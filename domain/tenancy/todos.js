@@ -7,6 +7,7 @@ import { computeLedger, isLate, listUnpaidMonths } from './ledger.js';
 import { getEffectiveEndDate, getTenancyTerms, isSigned } from './terms.js';
 
 const LEASE_END_WARNING_MONTHS = 3;
+const SNOOZE_MONTHS = 12;
 
 const findLateRent = (contract, books, today) => {
   const ledger = computeLedger(contract, books, today);
@@ -41,3 +42,12 @@ export const listTodos = (books, today) =>
     });
     return sortBy(todos, 'date');
   });
+
+/** An index rise is optional, so it is the one to-do that no action or date is sure to end. */
+export const canSnooze = (todo) => todo.type === 'indexRise';
+
+/** `snoozeDays` maps a contract's id to the day on which its to-do was snoozed. */
+export const isSnoozed = (todo, snoozeDays, today) => {
+  const snoozeDay = snoozeDays[todo.contract.id];
+  return canSnooze(todo) && snoozeDay !== undefined && today < addMonths(snoozeDay, SNOOZE_MONTHS);
+};

@@ -1,5 +1,12 @@
 import { createLease } from '../../domain/documents/lease/createLease';
-import { selectAttachmentsOf, selectProfile, selectRecord } from '../store/booksSelectors';
+import { listChangesBeforeStart } from '../../domain/tenancy/draftChanges';
+import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
+import {
+  selectAttachmentsOf,
+  selectBooks,
+  selectProfile,
+  selectRecord,
+} from '../store/booksSelectors';
 import { selectUser } from '../store/sessionSlice';
 import { isPending } from '../sync/outbox';
 
@@ -56,9 +63,18 @@ export const createContractService = ({ store, sync, server, records, attachment
         : renderLease(contract, listPhotos(contract));
     },
 
+    /** Also removes the tenancy changes and write-offs that the edited terms leave no rent for. */
     saveDraft: async (draft, photoEdits) => {
       const createdAt = draft.createdAt ?? records.getCurrentInstant();
-      await records.saveRecord('contracts', { ...draft, createdAt }, photoEdits);
+      const books = selectBooks(store.getState());
+      const changes = [
+        ...(await records.createSaveChanges('contracts', { ...draft, createdAt }, photoEdits)),
+        ...records.createDeleteChanges(
+          'tenancyChanges',
+          listChangesBeforeStart(draft, books.tenancyChanges),
+        ),
+      ];
+      await sync.commit(addWriteOffReductions(books, changes));
     },
 
     /** Copies the terms and the photos. Returns the id of the new draft. */

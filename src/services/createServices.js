@@ -13,6 +13,7 @@ import { createRestoreService } from './restoreService';
 import { createServerService } from './serverService';
 import { createSessionService } from './sessionService';
 import { createSigningService } from './signingService';
+import { createSnoozeService } from './snoozeService';
 import { createSyncService } from './syncService';
 import { createTaxService } from './taxService';
 import { createTenancyService } from './tenancyService';
@@ -37,6 +38,7 @@ const SERVICE_FACTORIES = {
   recurring: createRecurringService,
   tax: createTaxService,
   tenancies: createTenancyService,
+  snoozes: createSnoozeService,
 };
 
 export const createServices = (dependencies) => {

@@ -3,6 +3,7 @@ import { buildProposals } from '../../domain/import/buildProposals';
 import { createImportChanges } from '../../domain/import/createImportChanges';
 import { groupImportRecords } from '../../domain/import/listImports';
 import { assertFileSize } from '../../domain/import/reader/limits';
+import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
 import { selectBooks } from '../store/booksSelectors';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 
@@ -61,7 +62,7 @@ export const createImportService = ({ adapters: { filePicker }, store, sync, rec
       allChanges.push(...changes);
     }
     await reportProgress(onProgress, { step: 'saving', fraction: 0.5 });
-    await sync.commit(allChanges);
+    await sync.commit(addWriteOffReductions(selectBooks(store.getState()), allChanges));
     return importId;
   },
 

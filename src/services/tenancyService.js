@@ -2,6 +2,7 @@ import { deriveId } from '../../domain/ids';
 import { listPayments } from '../../domain/tenancy/ledger';
 import { computeSettlement } from '../../domain/tenancy/settlement';
 import { getNextCreatedAt, listChanges } from '../../domain/tenancy/terms';
+import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
 import { selectBooks } from '../store/booksSelectors';
 
 const linkToContract = (contract, fields) => ({
@@ -12,6 +13,8 @@ const linkToContract = (contract, fields) => ({
 
 export const createTenancyService = ({ adapters: { sharing }, store, sync, records }) => {
   const getBooks = () => selectBooks(store.getState());
+
+  const commitChanges = (changes) => sync.commit(addWriteOffReductions(getBooks(), changes));
 
   /**
    * Two devices that record the same fact offline derive the same id, so the server keeps one
@@ -49,7 +52,7 @@ export const createTenancyService = ({ adapters: { sharing }, store, sync, recor
 
   const replaceSettlement = (contract, settlement, depositPayment) => {
     const { settlements, depositPayments } = listSettlementRecords(contract);
-    return sync.commit([
+    return commitChanges([
       ...createReplaceChanges('tenancyChanges', settlements, settlement),
       ...createReplaceChanges('payments', depositPayments, depositPayment),
     ]);
@@ -57,10 +60,15 @@ export const createTenancyService = ({ adapters: { sharing }, store, sync, recor
 
   return {
     saveChange: (contract, change) =>
-      records.saveRecord('tenancyChanges', createChangeRecord(contract, change)),
+      commitChanges([
+        { collection: 'tenancyChanges', record: createChangeRecord(contract, change) },
+      ]),
+
+    deleteChange: (change) =>
+      commitChanges(records.createDeleteChanges('tenancyChanges', [change])),
 
     savePayment: (contract, payment) =>
-      records.saveRecord('payments', linkToContract(contract, payment)),
+      commitChanges([{ collection: 'payments', record: linkToContract(contract, payment) }]),
 
     /** Records one payment for each `{ month, amount, date }`, and returns their ids. */
     markMonthsPaid: async (contract, months) => {
@@ -68,7 +76,7 @@ export const createTenancyService = ({ adapters: { sharing }, store, sync, recor
         const id = deriveUnusedId('payments', contract.id, month);
         return linkToContract(contract, { id, kind: 'payment', amount, date });
       });
-      await sync.commit(payments.map((record) => ({ collection: 'payments', record })));
+      await commitChanges(payments.map((record) => ({ collection: 'payments', record })));
       return payments.map(({ id }) => id);
     },
 

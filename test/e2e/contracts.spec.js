@@ -1,4 +1,4 @@
-import { buildBooks, buildContract } from '../support/books.js';
+import { buildBooks, buildContract, buildEndChange, buildRentChange } from '../support/books.js';
 import { listRecords } from '../support/emulator.js';
 import {
   addContract,
@@ -72,6 +72,26 @@ test('undoing a paper signing names the years and unlocks the form', async ({ ap
   await app.answerDialog('Make it a draft');
 
   await expect(app.getField('Monthly rent')).toBeEditable();
+});
+
+test('a later start date deletes the tenancy changes before it, after a question', async ({
+  app,
+  signInWithBooks,
+}) => {
+  const draft = buildContract({ status: 'draft' });
+  const tenancyChanges = [
+    buildRentChange(draft, { date: '2026-03-01' }),
+    buildEndChange(draft, { date: '2026-10-31' }),
+  ];
+  const landlord = await signInWithBooks(buildBooks({ contracts: [draft], tenancyChanges }));
+  await openHouse(app);
+  await app.getRow('Ola Hansen').click();
+  await expect(app.getText('New rent · From 1 Mar 2026')).toBeVisible();
+  await app.fillFields({ 'Start date': '2026-04-01' });
+  await app.tapButton('Save draft');
+  await app.answerDialog('Delete and save');
+
+  await expect.poll(() => listRecords(landlord, 'tenancyChanges')).toMatchObject([{ kind: 'end' }]);
 });
 
 test('a rejected contract is copied to a new draft', async ({ app }) => {

@@ -31,7 +31,6 @@ test('a tenant extends and then leaves early, and undoing that restores the exte
   await changeEndDate(app, 'Extend', '2027-12-31');
   await app.tapButton('End tenancy');
   await app.fillFields({ 'Date of notice': '2026-11-10' });
-  await app.tapButton('Use this date');
   await saveForm(app);
   await app.page.reload();
   await expect(app.getFigure('tenancy-period')).toHaveText('1 Jan 2026 – 28 Feb 2027');
@@ -95,10 +94,10 @@ test('a lease is extended with no end date', async ({ app }) => {
   await expect.poll(() => listRecords(landlord, 'tenancyChanges')).toMatchObject([{ date: null }]);
 });
 
-test('a double tap on Paid records one month, and Undo removes it', async ({ app }) => {
+test('a double tap on Mark paid records one month, and Undo removes it', async ({ app }) => {
   const landlord = await signInAtTenancy(app, buildContract());
-  await app.getButton('Paid').dblclick({ delay: 100 });
-  await expect(app.getButton('Paid')).toBeEnabled();
+  await app.getButton('Mark paid').dblclick({ delay: 100 });
+  await expect(app.getButton('Mark paid')).toBeEnabled();
   await expect(app.getFigure('rent-paid')).toHaveText('10,000 kr');
   await expect.poll(() => listPaymentAmounts(landlord, 'payment')).toEqual([10_000_00]);
 
@@ -108,7 +107,7 @@ test('a double tap on Paid records one month, and Undo removes it', async ({ app
 
 test('rent that was undone can be marked as paid up to today', async ({ app }) => {
   const landlord = await signInAtTenancy(app, buildContract());
-  await app.tapButton('Paid');
+  await app.tapButton('Mark paid');
   await app.tapButton('Undo');
   await expect(app.getButton('Undo')).toBeHidden();
   await app.tapButton('Paid up to today');
@@ -142,6 +141,17 @@ test('a write-off is an expense that opens from Finances', async ({ app }) => {
   await expect(app.getFigure('lines-total')).toHaveText('7,000 kr');
   await app.getRow('Ola Hansen').click();
   await expect(app.getField('Amount')).toHaveValue('7 000');
+});
+
+test('a payment of rent that was written off reduces the write-off', async ({ app }) => {
+  const contract = buildContract({ endDate: '2026-01-31' });
+  const payments = [buildPayment(contract, { kind: 'write_off', date: '2026-06-01' })];
+  const landlord = await signInAtTenancy(app, contract, { payments });
+  await app.tapButton('Add payment');
+  await app.fillFields({ Amount: '4000' });
+  await saveForm(app);
+
+  await expect.poll(() => listPaymentAmounts(landlord, 'write_off')).toEqual([6_000_00]);
 });
 
 test('other income opens from Finances and can be edited', async ({ app, signInWithBooks }) => {
@@ -231,6 +241,18 @@ test('Houses lists what there is to do', async ({ app, signInWithBooks }) => {
   await expect(app.getRow('Index rise possible')).toContainText('Liv Moe');
 });
 
+test('a snoozed index rise stays hidden after a reload', async ({ app, signInWithBooks }) => {
+  const contracts = ['Liv Moe', 'Per Dahl'].map((tenantName) =>
+    buildContract({ tenantName, startDate: '2024-01-01', endDate: null }),
+  );
+  await signInWithBooks(buildBooks({ contracts }));
+  await app.tapButton('Hide the index rise for Liv Moe for a year');
+  await expect(app.getText('Hidden for a year')).toBeVisible();
+  await app.page.reload();
+
+  await expect(app.getRow('Index rise possible')).toHaveText([/Per Dahl/]);
+});
+
 test('a waiting signature opens the signing status', async ({ app, signInWithBooks }) => {
   await signInWithBooks(buildBooks({ contracts: [buildContract({ status: 'sent' })] }));
   await app.getRow('Signature waiting').click();
@@ -246,7 +268,7 @@ test('a change, a payment and other income made offline sync later', async ({
   await app.setOffline(true);
   await app.getRow('Ola Hansen').click();
   await changeRent(app, { monthlyRent: '11000', date: '2026-07-01' });
-  await app.tapButton('Paid');
+  await app.tapButton('Mark paid');
   await expect(app.getRow('New rent')).toContainText('Not synced');
   await expect(app.getRow(/Payment10,000/)).toContainText('Not synced');
   await app.goBack();

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { contractSchema } from '../../../domain/schemas/contract';
+import { listChangesBeforeStart } from '../../../domain/tenancy/draftChanges';
+import { useDialog } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { getContractFormValues } from '../../forms/contractForm';
 import { useAction } from '../../hooks/useAction';
 import { useAttachmentEditor } from '../../hooks/useAttachmentEditor';
-import { useRecordId } from '../../hooks/useBooks';
+import { useBooks, useRecordId } from '../../hooks/useBooks';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useFormat } from '../../hooks/useFormat';
 import AttachmentsField from '../attachments/AttachmentsField';
@@ -15,6 +17,7 @@ import FormScreen from '../form/FormScreen';
 import DeleteRecordButton from '../records/DeleteRecordButton';
 import ContractFields from './ContractFields';
 import MoreTerms from './MoreTerms';
+import RetainedChangesBanner from './RetainedChangesBanner';
 
 /** `onSaved(contractId)` is called when an action saves the draft and the form stays open. */
 const DraftContractForm = ({ contract, houseId, onSaved }) => {
@@ -22,8 +25,21 @@ const DraftContractForm = ({ contract, houseId, onSaved }) => {
   const navigation = useNavigation();
   const { language } = useFormat();
   const { contracts, server } = useServices();
+  const { confirm } = useDialog();
+  const { tenancyChanges } = useBooks();
   const id = useRecordId(contract?.id);
   const photoEditor = useAttachmentEditor({ ownerId: id, kind: 'photo' });
+
+  const confirmChangeDeletion = async (draft) => {
+    const count = listChangesBeforeStart(draft, tenancyChanges).length;
+    if (count === 0) return true;
+    return confirm({
+      title: t('contracts.deleteChangesTitle', { count }),
+      message: t('contracts.deleteChangesMessage'),
+      label: t('contracts.deleteChangesConfirm'),
+      variant: 'danger',
+    });
+  };
 
   const form = useEditorForm({
     schema: contractSchema,
@@ -31,7 +47,9 @@ const DraftContractForm = ({ contract, houseId, onSaved }) => {
     hasOtherChanges: photoEditor.hasChanges,
     successMessage: t('contracts.draftSaved'),
     onSave: async (fields, nextAction) => {
-      await contracts.saveDraft({ ...fields, id }, await photoEditor.getEdits());
+      const draft = { ...fields, id };
+      if (!(await confirmChangeDeletion(draft))) return false;
+      await contracts.saveDraft(draft, await photoEditor.getEdits());
       if (!nextAction) return navigation.goBack;
       return () => {
         onSaved(id);
@@ -49,6 +67,7 @@ const DraftContractForm = ({ contract, houseId, onSaved }) => {
 
   return (
     <FormScreen form={form} submitLabel={t('contracts.saveDraft')}>
+      {contract && <RetainedChangesBanner draft={contract} />}
       <ContractFields isNew={!contract} />
       <AttachmentsField label={t('contracts.photos')} editor={photoEditor} />
       <MoreTerms />

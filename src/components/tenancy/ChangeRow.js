@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
+import { useChangeDateText } from '../../hooks/useChangeDateText';
 import Pill from '../common/Pill';
 import RecordRow from '../records/RecordRow';
 import { ICON_BY_CHANGE_TYPE } from './changeIcons';
@@ -8,10 +8,7 @@ import { ICON_BY_CHANGE_TYPE } from './changeIcons';
 /** One event of listTimelineEvents. */
 const ChangeRow = ({ event: { change, type, isInEffect } }) => {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
-  const subtitle = change.date
-    ? t(`changeDates.${change.kind}`, { day: formatDay(change.date) })
-    : t('endChange.openEnded');
+  const getDateText = useChangeDateText();
 
   return (
     <RecordRow
@@ -19,7 +16,7 @@ const ChangeRow = ({ event: { change, type, isInEffect } }) => {
       record={change}
       icon={ICON_BY_CHANGE_TYPE[type]}
       title={t(`changeTypes.${type}`)}
-      subtitle={subtitle}
+      subtitle={getDateText(change)}
       amount={change.monthlyRent}
     >
       {!isInEffect && <Pill label={t('tenancy.notInEffect')} />}

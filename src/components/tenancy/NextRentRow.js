@@ -8,7 +8,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 
-/** The oldest unpaid `month`, if any, with its Paid button. `markPaid` is from useAction. */
+/** The oldest unpaid `month`, if any, with its button. `markPaid` is from useAction. */
 const NextRentRow = ({ month, markPaid }) => {
   const { t } = useTranslation();
   const { formatDay, formatMoney, formatMonth } = useFormat();
@@ -37,7 +37,7 @@ const NextRentRow = ({ month, markPaid }) => {
       </View>
       <Button
         icon="checkmark"
-        label={t('payments.paid')}
+        label={t('payments.markPaid')}
         isLoading={markPaid.isRunning}
         onPress={() => markPaid.run(month)}
       />

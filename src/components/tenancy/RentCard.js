@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sumAmounts } from '../../../domain/money';
 import { listUnpaidMonths } from '../../../domain/tenancy/ledger';
+import { computeExcessWriteOff } from '../../../domain/tenancy/writeOffs';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarkPaid } from '../../hooks/useMarkPaid';
 import AppText from '../common/AppText';
@@ -17,7 +18,9 @@ const RentCard = ({ tenancy, onOpen }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { markMonthPaid, markAllPaid, undo, lastPayments } = useMarkPaid(tenancy);
-  const { ledger } = tenancy;
+  const { contract, books, ledger } = tenancy;
+  // A save removes any excess, but entries from two devices can combine into one.
+  const excessWriteOff = computeExcessWriteOff(contract, books);
   const owedMonthCount = ledger.months.filter(({ owed }) => owed > 0).length;
 
   return (
@@ -36,6 +39,12 @@ const RentCard = ({ tenancy, onOpen }) => {
         <AppText variant="meta" color="secondary">
           {t('payments.untrackedNote')}
         </AppText>
+      )}
+      {excessWriteOff > 0 && (
+        <Banner
+          tone="warning"
+          message={t('payments.excessWriteOff', { amount: formatMoney(excessWriteOff) })}
+        />
       )}
       <Row>
         {owedMonthCount > 1 && (

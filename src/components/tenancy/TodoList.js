@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { listTodos } from '../../../domain/tenancy/todos';
-import { useBooks, useToday } from '../../hooks/useBooks';
+import { canSnooze } from '../../../domain/tenancy/todos';
 import { useFormat } from '../../hooks/useFormat';
+import { useTodos } from '../../hooks/useTodos';
+import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 import Pill from '../common/Pill';
 import SectionTitle from '../common/SectionTitle';
@@ -21,27 +22,34 @@ const TodoList = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay, formatMoney } = useFormat();
-  const { contracts, tenancyChanges, payments } = useBooks();
-  const today = useToday();
-  const todos = useMemo(
-    () => listTodos({ contracts, tenancyChanges, payments }, today),
-    [contracts, tenancyChanges, payments, today],
-  );
+  const { todos, snooze } = useTodos();
   if (todos.length === 0) return null;
 
-  const renderTodo = ({ type, contract, date, amount }) => {
+  const renderTodo = (todo) => {
+    const { type, contract, date, amount } = todo;
     const { icon, routeName } = LINK_BY_TODO_TYPE[type];
     const params = { houseId: contract.houseId, contractId: contract.id };
     return (
-      <ListRow
-        key={`${type}/${contract.id}`}
-        icon={icon}
-        title={t(`todos.${type}.title`)}
-        subtitle={`${contract.tenantName} · ${t(`todos.${type}.date`, { day: formatDay(date) })}`}
-        onPress={() => navigation.navigate(routeName, params)}
-      >
-        {amount > 0 && <Pill tone="error" label={formatMoney(amount)} />}
-      </ListRow>
+      <View key={`${type}/${contract.id}`} style={styles.todo}>
+        <View style={styles.link}>
+          <ListRow
+            icon={icon}
+            title={t(`todos.${type}.title`)}
+            subtitle={`${contract.tenantName} · ${t(`todos.${type}.date`, { day: formatDay(date) })}`}
+            onPress={() => navigation.navigate(routeName, params)}
+          >
+            {amount > 0 && <Pill tone="error" label={formatMoney(amount)} />}
+          </ListRow>
+        </View>
+        {canSnooze(todo) && (
+          <IconButton
+            icon="notifications-off-outline"
+            color="secondary"
+            label={t('todos.snooze', { name: contract.tenantName })}
+            onPress={() => snooze.run(todo)}
+          />
+        )}
+      </View>
     );
   };
 
@@ -52,5 +60,10 @@ const TodoList = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  todo: { flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1 },
+});
 
 export default TodoList;

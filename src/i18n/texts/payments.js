@@ -4,6 +4,7 @@ export const en = {
     all: 'All {{count}} payments',
     due: 'Due',
     paid: 'Paid',
+    markPaid: 'Mark paid',
     owed: 'Owed',
     writtenOff: 'Written off',
     credit: 'In credit',
@@ -29,6 +30,8 @@ export const en = {
     kind: 'Type',
     paymentHint: 'Any amount. It settles the oldest month first and does not change your tax.',
     writeOffHint: 'For rent that is lost for good. It is deducted as a cost on its date.',
+    writeOffNote:
+      'You have written off {{amount}}. If this pays or removes some of that rent, the write-off is reduced to match.',
     owedHint: '{{name}} owes {{amount}}.',
     delete: 'Delete entry',
     deleteMessage: 'The rent that it settled is owed again.',
@@ -64,6 +67,7 @@ export const nb = {
     all: 'Alle {{count}} betalinger',
     due: 'Leie',
     paid: 'Betalt',
+    markPaid: 'Merk betalt',
     owed: 'Utestående',
     writtenOff: 'Tapsført',
     credit: 'Til gode',
@@ -89,6 +93,8 @@ export const nb = {
     kind: 'Type',
     paymentHint: 'Valgfritt beløp. Det dekker den eldste måneden først og endrer ikke skatten.',
     writeOffHint: 'For leie som er endelig tapt. Den trekkes fra som kostnad på denne datoen.',
+    writeOffNote:
+      'Du har tapsført {{amount}}. Blir noe av den leien betalt eller borte med dette, reduseres tapsføringen tilsvarende.',
     owedHint: '{{name}} skylder {{amount}}.',
     delete: 'Slett føringen',
     deleteMessage: 'Leien den dekket, står igjen som ubetalt.',

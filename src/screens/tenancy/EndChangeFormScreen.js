@@ -8,8 +8,9 @@ import DateBox from '../../components/form/DateBox';
 import Field from '../../components/form/Field';
 import FormScreen from '../../components/form/FormScreen';
 import SwitchField from '../../components/form/SwitchField';
-import NoticeFields from '../../components/tenancy/NoticeFields';
+import NoticeDateField from '../../components/tenancy/NoticeDateField';
 import UndoChangeButton from '../../components/tenancy/UndoChangeButton';
+import WriteOffNote from '../../components/tenancy/WriteOffNote';
 import { useServices } from '../../context/ServicesContext';
 import { useRecord, useRecordId } from '../../hooks/useBooks';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -21,7 +22,7 @@ const EndChangeFormScreen = ({ route: { name, params } }) => {
   const { t } = useTranslation();
   const { formatLongDay } = useFormat();
   const { tenancies } = useServices();
-  const { contract, terms: liveTerms, today } = useTenancy(params.contractId);
+  const { contract, terms: liveTerms, ledger, today } = useTenancy(params.contractId);
   // The save changes the terms, which must not change the form while it closes.
   const [terms] = useState(liveTerms);
   const change = useRecord('tenancyChanges', params.changeId);
@@ -46,7 +47,7 @@ const EndChangeFormScreen = ({ route: { name, params } }) => {
   return (
     <FormScreen form={form} submitLabel={t('common.save')}>
       {isNotice ? (
-        <NoticeFields contract={contract} terms={terms} />
+        <NoticeDateField contract={contract} terms={terms} />
       ) : (
         <SwitchField
           name="isOpenEnded"
@@ -57,6 +58,7 @@ const EndChangeFormScreen = ({ route: { name, params } }) => {
       {!isOpenEnded && (
         <Field name="date" label={t('endChange.date')} hint={dateHint} Input={DateBox} />
       )}
+      <WriteOffNote ledger={ledger} />
       {change && <UndoChangeButton change={change} form={form} />}
     </FormScreen>
   );

@@ -9,6 +9,7 @@ import Field from '../../components/form/Field';
 import FormScreen from '../../components/form/FormScreen';
 import MoneyBox from '../../components/form/MoneyBox';
 import DeleteRecordButton from '../../components/records/DeleteRecordButton';
+import WriteOffNote from '../../components/tenancy/WriteOffNote';
 import { useServices } from '../../context/ServicesContext';
 import { useRecord, useRecordId } from '../../hooks/useBooks';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -60,6 +61,7 @@ const PaymentFormScreen = ({ route: { params } }) => {
         Input={MoneyBox}
       />
       <Field name="date" label={t('fields.date')} Input={DateBox} />
+      {!isWriteOff && <WriteOffNote ledger={ledger} />}
       {payment && (
         <DeleteRecordButton
           collection="payments"

@@ -7,6 +7,7 @@ import Field from '../../components/form/Field';
 import FormScreen from '../../components/form/FormScreen';
 import MoneyBox from '../../components/form/MoneyBox';
 import UndoChangeButton from '../../components/tenancy/UndoChangeButton';
+import WriteOffNote from '../../components/tenancy/WriteOffNote';
 import { useServices } from '../../context/ServicesContext';
 import { useRecord, useRecordId } from '../../hooks/useBooks';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -17,7 +18,7 @@ const RentChangeFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { tenancies } = useServices();
-  const { contract, terms, today } = useTenancy(params.contractId);
+  const { contract, terms, ledger, today } = useTenancy(params.contractId);
   const change = useRecord('tenancyChanges', params.changeId);
   const id = useRecordId(change?.id);
 
@@ -42,6 +43,7 @@ const RentChangeFormScreen = ({ route: { params } }) => {
         hint={t('rentChange.dateHint')}
         Input={DateBox}
       />
+      <WriteOffNote ledger={ledger} />
       {change && <UndoChangeButton change={change} form={form} />}
     </FormScreen>
   );

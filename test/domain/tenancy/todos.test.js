@@ -1,4 +1,4 @@
-import { listTodos } from '../../../domain/tenancy/todos.js';
+import { isSnoozed, listTodos } from '../../../domain/tenancy/todos.js';
 import {
   buildBooks,
   buildContract,
@@ -82,4 +82,13 @@ test.each([
 ])('a contract with status %s gives %j', (status, expected) => {
   const contract = buildContract({ status, startDate: '2024-01-01' });
   expect(listTodoTypes(contract, '2026-11-01')).toEqual(expected);
+});
+
+test.each([
+  ['indexRise', '2027-02-28', true],
+  ['indexRise', '2027-03-01', false],
+  ['lateRent', '2026-03-02', false],
+])('after a snooze on 1 March 2026, %s on %s is snoozed: %s', (type, today, expected) => {
+  const contract = buildContract();
+  expect(isSnoozed({ type, contract }, { [contract.id]: '2026-03-01' }, today)).toBe(expected);
 });
