@@ -10,7 +10,12 @@ import { isFiled } from '../tax/filingStatus.js';
  */
 export const createRestoreIdMapper = (backupBooks, houseIdBySourceId) => {
   const records = HOUSE_RECORD_COLLECTIONS.flatMap((collection) => backupBooks[collection]);
-  const sourceHouseIdByRecordId = new Map(records.map(({ id, houseId }) => [id, houseId]));
+  const sourceHouseIdByRecordId = new Map();
+  for (const { id, houseId, recurringRuleId } of records) {
+    sourceHouseIdByRecordId.set(id, houseId);
+    // A deleted rule is not in the backup, but its instances' ids derive from its id.
+    if (recurringRuleId) sourceHouseIdByRecordId.set(recurringRuleId, houseId);
+  }
 
   return createIdMapper(backupBooks, (id) => {
     if (houseIdBySourceId.has(id)) return houseIdBySourceId.get(id);

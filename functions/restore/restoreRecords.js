@@ -23,6 +23,9 @@ const assertRestoreInProgress = async (scope, houseId) => {
 const omitExistingRecords = async (scope, collection, records) => {
   const references = records.map(({ id }) => scope.db.collection(collection).doc(id));
   const snapshots = await readSnapshots(scope, references);
+  const isIdUsedInOtherHouse = ({ houseId }, index) =>
+    snapshots[index].exists && snapshots[index].get('houseId') !== houseId;
+  if (records.some(isIdUsedInOtherHouse)) throw new AppError('notFound');
   return records.filter((record, index) => !snapshots[index].exists);
 };
 

@@ -116,12 +116,11 @@ describe('restoreRecords', () => {
     expect(await listRecords(landlord, 'expenses')).toEqual([]);
   });
 
-  test("does not overwrite another user's record", async () => {
-    const otherLandlord = await createLandlord(buildOneFlatBooks());
-    await restoreRecord(landlord, 'expenses', otherLandlord.books.expenses[0]);
-    expect(await listRecords(otherLandlord, 'expenses')).toMatchObject(
-      otherLandlord.books.expenses,
-    );
+  test("refuses the id of another user's record", async () => {
+    const { books } = await createLandlord(buildOneFlatBooks());
+    await expect(restoreRecord(landlord, 'expenses', books.expenses[0])).rejects.toMatchObject({
+      code: 'notFound',
+    });
   });
 
   test("refuses another user's house", async () => {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { BOOKS_COLLECTIONS } from '../../domain/collections.js';
 import { STORAGE_QUOTA_BYTES } from '../../domain/files.js';
 import { listImports } from '../../domain/import/listImports.js';
+import { createInstance } from '../../domain/recurring.js';
 import { computeYearReport } from '../../domain/report/yearReport.js';
 import { listPayloadDifferences } from '../../domain/tax/payloadDifferences.js';
 import { buildCompleteBooks, createFilesOf } from '../support/backupBooks.js';
@@ -15,7 +16,7 @@ import {
   saveBackup,
 } from '../support/backupDevice.js';
 import { corruptByteAt, FORMAT_1_BACKUP_PATH, writeBackupZip } from '../support/backupZips.js';
-import { buildBooks, buildExpense, buildProfile } from '../support/books.js';
+import { buildBooks, buildExpense, buildProfile, buildRecurringRule } from '../support/books.js';
 import { closeDevices } from '../support/device.js';
 import { countDocumentsWith, db, readDocument } from '../support/emulator.js';
 import { buildFourHouseBooks, prepareReturn } from '../support/taxBooks.js';
@@ -208,3 +209,12 @@ test.each([
     expect(device.books.profile).toMatchObject(buildProfile({ taxRate: expectedRate }));
   },
 );
+
+test('two accounts that restore one backup both get the instances of a deleted rule', async () => {
+  const instance = createInstance(buildRecurringRule(), '2026-01-01');
+  const zip = writeBackupZip(buildBooks({ expenses: [instance] }));
+  await restoreBackup(await openEmptyAccount(), zip);
+  const secondDevice = await openEmptyAccount();
+  await restoreBackup(secondDevice, zip);
+  expect(secondDevice.books.expenses).toMatchObject([{ date: '2026-01-01', amount: 500_00 }]);
+});
