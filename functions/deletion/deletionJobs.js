@@ -7,6 +7,7 @@ import { ignoreMissingUser } from '../common/ignoreMissingUser.js';
 import { queryOwnedDocuments } from '../common/records.js';
 import { runUserTransaction } from '../common/runUserTransaction.js';
 import { recountStorage } from '../files/storageQuota.js';
+import { cancelOpenOrders } from '../signing/endSigning.js';
 
 export const JOB_COLLECTION = 'deletions';
 
@@ -31,7 +32,12 @@ export const beginHouseDeletion = ({ db, clock }, userId, houseId) =>
     } else if (!account.deletedHouseIds.includes(houseId)) {
       throw new AppError('notFound');
     }
-    return storeJob(scope, { authUserId: userId, houseId, startedAt: clock.now() });
+    return storeJob(scope, {
+      authUserId: userId,
+      houseId,
+      closedHouseIds: [houseId],
+      startedAt: clock.now(),
+    });
   });
 
 /** Returns the job to pass to `runDeletionJob`. */
@@ -41,20 +47,28 @@ export const beginAccountDeletion = ({ db, clock }, userId) =>
     if (account) {
       updateAccount(scope, { ...closeHouses(account, account.houseIds), isDeleting: true });
     }
-    return storeJob(scope, { authUserId: userId, startedAt: clock.now() });
+    const closedHouseIds = account ? [...account.houseIds, ...account.deletedHouseIds] : [];
+    return storeJob(scope, { authUserId: userId, closedHouseIds, startedAt: clock.now() });
   });
 
-const deleteJobTargets = (db, collection, { authUserId, houseId }) => {
-  const query = queryOwnedDocuments(db, collection, authUserId);
-  return deleteMatches(houseId ? query.where('houseId', '==', houseId) : query);
+export const isHouseBeingDeleted = async ({ db, transaction }, houseId) => {
+  const jobs = db.collection(JOB_COLLECTION).where('closedHouseIds', 'array-contains', houseId);
+  return !(await transaction.get(jobs.limit(1))).empty;
 };
 
-export const runDeletionJob = async ({ db, auth }, job) => {
+const queryJobTargets = (db, collection, { authUserId, houseId }) => {
+  const query = queryOwnedDocuments(db, collection, authUserId);
+  return houseId ? query.where('houseId', '==', houseId) : query;
+};
+
+export const runDeletionJob = async (adapters, job) => {
+  const { db, auth } = adapters;
   if (!job.houseId) await auth.deleteUser(job.authUserId).catch(ignoreMissingUser);
+  await cancelOpenOrders(adapters, queryJobTargets(db, 'contracts', job));
   // Firestore lists the collections, so that a new one cannot be forgotten here.
   for (const { id: collection } of await db.listCollections()) {
-    if (collection !== JOB_COLLECTION) await deleteJobTargets(db, collection, job);
+    if (collection !== JOB_COLLECTION) await deleteMatches(queryJobTargets(db, collection, job));
   }
   await recountStorage(db, job.authUserId);
-  await deleteJobTargets(db, JOB_COLLECTION, job);
+  await deleteMatches(queryJobTargets(db, JOB_COLLECTION, job));
 };

@@ -4,6 +4,7 @@ import { MAX_HOUSES } from '../../domain/schemas/house.js';
 import { loadAccount, updateAccount } from '../common/accounts.js';
 import { runUserTransaction } from '../common/runUserTransaction.js';
 import { createInitialMetadata } from '../common/writeMetadata.js';
+import { isHouseBeingDeleted } from '../deletion/deletionJobs.js';
 
 /** Idempotent on `id`. The transaction on the account is what enforces the house limit. */
 export const createHouse = ({ db, clock }, userId, { id, ...fields }) =>
@@ -14,7 +15,10 @@ export const createHouse = ({ db, clock }, userId, { id, ...fields }) =>
     if (houseIds.length >= MAX_HOUSES) throw new AppError('houseLimit');
 
     const house = await scope.transaction.get(db.collection('houses').doc(id));
-    if (house.exists) throw new AppError('invalidInput', { field: 'id', fieldCode: 'required' });
+    // File keys and parent checks rely on a house id having one owner while it has documents.
+    if (house.exists || (await isHouseBeingDeleted(scope, id))) {
+      throw new AppError('invalidInput', { field: 'id', fieldCode: 'required' });
+    }
 
     updateAccount(scope, { houseIds: [...houseIds, id] });
     scope.transaction.create(house.ref, {

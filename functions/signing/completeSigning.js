@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { max as getLatestDate } from 'date-fns/max';
 
 import { PDF_MIME } from '../../domain/attachments/fileChecks.js';
@@ -5,8 +7,6 @@ import { isAwaitingSignatures } from '../../domain/contracts/signingStateMachine
 import { getOsloDay } from '../../domain/days.js';
 import { createSignatureRecord } from '../../domain/documents/lease/createSignatureRecord.js';
 import { createFileKey } from '../../domain/files.js';
-import { deriveId } from '../../domain/ids.js';
-import { computeSha256 } from '../common/hash.js';
 import { createUpdatedAt } from '../common/writeMetadata.js';
 import { createMediaStore } from '../files/mediaStore.js';
 import { removeUnusedFile } from '../files/removeUnusedFile.js';
@@ -21,7 +21,7 @@ import {
   updateContract,
 } from './signingRecords.js';
 
-/** Returns the file key. It derives from the content, so concurrent calls never mix their chunks. */
+/** Returns the file key. It is random, since the landlord can upload to any key that they know. */
 const storeSignedPdf = async (db, { contract, order, signatures }) => {
   const mediaStore = createMediaStore(db, contract.authUserId);
   const leaseBytes = await mediaStore.get(contract.pdfKey);
@@ -37,8 +37,7 @@ const storeSignedPdf = async (db, { contract, order, signatures }) => {
     ],
   });
   const signedBytes = await appendDocument(leaseBytes, signatureRecord);
-  const fileId = deriveId('signedPdf', computeSha256(signedBytes));
-  const fileKey = createFileKey(contract.houseId, fileId);
+  const fileKey = createFileKey(contract.houseId, randomUUID());
   await mediaStore.put(fileKey, signedBytes, PDF_MIME);
   return fileKey;
 };

@@ -17,7 +17,7 @@ import { assertRevision, queryOwnedDocuments } from '../common/records.js';
 import { createInitialMetadata } from '../common/writeMetadata.js';
 import { getFileReference } from '../files/fileReferences.js';
 import { createMediaStore } from '../files/mediaStore.js';
-import { assertReadablePdf } from './leasePdf.js';
+import { assertExtensiblePdf } from './leasePdf.js';
 import { assertSigningSetUp, cancelProviderOrder, createProviderOrder } from './provider.js';
 import { createUserMailLimit, mailNewLink } from './signingLinks.js';
 import { ignoreMailFailure } from './signingMails.js';
@@ -50,7 +50,7 @@ const assertSamePhotos = async ({ db, transaction, userId }, { contractId, photo
 const readPdf = async (db, { authUserId, pdfKey }) => {
   const { createTime } = await getFileReference(db, pdfKey).get();
   const bytes = await createMediaStore(db, authUserId).get(pdfKey);
-  await assertReadablePdf(bytes);
+  await assertExtensiblePdf(bytes);
   return { key: pdfKey, createTime, bytes, sha256: computeSha256(bytes) };
 };
 

@@ -1,6 +1,9 @@
-// Both functions ask the provider first, since a signature whose callback was lost takes precedence.
-// They proceed if the provider is unreachable, so that it cannot hold a contract open.
-import { isContractActionAllowed } from '../../domain/contracts/signingStateMachine.js';
+// A cancel or a decline asks the provider first, since a signature whose callback was lost takes
+// precedence. Both proceed if the provider is unreachable, so that it cannot hold a contract open.
+import {
+  isAwaitingSignatures,
+  isContractActionAllowed,
+} from '../../domain/contracts/signingStateMachine.js';
 import { AppError } from '../../domain/errors.js';
 import { cancelProviderOrder, ignoreProviderError } from './provider.js';
 import { refreshSigning } from './refreshSigning.js';
@@ -45,4 +48,13 @@ export const declineContract = async (adapters, contractKey) => {
   if (!records) return;
   await cancelProviderOrder(adapters, records.order.orderId);
   await notifyLandlord(adapters, records, 'rejected');
+};
+
+/** Cancels the provider's order for each contract of `contractsQuery` that awaits signatures. */
+export const cancelOpenOrders = async (adapters, contractsQuery) => {
+  const { docs } = await contractsQuery.select('status', 'signingOrderId').get();
+  const openContracts = docs.filter((contract) => isAwaitingSignatures(contract.get('status')));
+  await Promise.all(
+    openContracts.map((contract) => cancelProviderOrder(adapters, contract.get('signingOrderId'))),
+  );
 };

@@ -1,5 +1,9 @@
 import { renderWithPdfMake } from '../../domain/documents/renderWithPdfMake.js';
 import { AppError } from '../../domain/errors.js';
+import { MAX_FILE_BYTES } from '../../domain/schemas/attachment.js';
+
+// A backup with a file above MAX_FILE_BYTES cannot be restored, so the appendix needs a margin.
+const MAX_LEASE_BYTES = MAX_FILE_BYTES - 256 * 1024;
 
 // The dynamic import keeps pdf-lib out of the other functions' cold starts.
 const loadPdf = async (bytes) => {
@@ -10,8 +14,9 @@ const loadPdf = async (bytes) => {
   });
 };
 
-/** Throws `pdfUnreadable` for a file that appendDocument could not extend. */
-export const assertReadablePdf = async (bytes) => {
+/** Throws `leaseTooLarge` or `pdfUnreadable` for a file that appendDocument could not extend. */
+export const assertExtensiblePdf = async (bytes) => {
+  if (bytes.length > MAX_LEASE_BYTES) throw new AppError('leaseTooLarge');
   try {
     (await loadPdf(bytes)).getPage(0);
   } catch (cause) {

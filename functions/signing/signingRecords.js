@@ -18,7 +18,10 @@ const loadSigningRecords = async (scope, contractId) => {
     getOrdersCollection(db).doc(contractId),
     ...PARTIES.map((party) => getSignatureReference(db, contractId, party)),
   );
-  const [order, landlord, tenant] = snapshots.map((snapshot) => snapshot.data());
+  // A client chooses its contract's id, and can reuse one whose order is still being deleted.
+  const [order, landlord, tenant] = snapshots.map((snapshot) =>
+    snapshot.get('authUserId') === scope.userId ? snapshot.data() : undefined,
+  );
   return { contract, order, signatures: { landlord, tenant } };
 };
 

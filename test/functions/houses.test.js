@@ -1,3 +1,5 @@
+import { devAdapters } from '../../dev/functions/index.js';
+import { beginHouseDeletion } from '../../functions/deletion/deletionJobs.js';
 import { buildBooks, buildHouse, createId } from '../support/books.js';
 import {
   callAs,
@@ -64,6 +66,14 @@ test('a late repeat does not bring a deleted house back', async () => {
 
 test("refuses the id of another user's house", async () => {
   const { houseId } = await createLandlord();
+  await expect(createHouse(await createLandlord(), { id: houseId })).rejects.toMatchObject({
+    code: 'invalidInput',
+  });
+});
+
+test('refuses the id of a house that another user is deleting', async () => {
+  const { userId, houseId } = await createLandlord();
+  await beginHouseDeletion(devAdapters, userId, houseId);
   await expect(createHouse(await createLandlord(), { id: houseId })).rejects.toMatchObject({
     code: 'invalidInput',
   });

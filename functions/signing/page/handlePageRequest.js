@@ -10,7 +10,7 @@ import { declineContract } from '../endSigning.js';
 import { refreshSigning } from '../refreshSigning.js';
 import { findRecordsByToken } from '../signingLinks.js';
 import { isAwaitingTenant } from '../signingRecords.js';
-import { getPageUrl, RETURN_PATH_BY_PARTY } from '../signingUrls.js';
+import { getPageUrl, PAGE_FUNCTION_NAME, RETURN_PATH_BY_PARTY } from '../signingUrls.js';
 import { renderDeclinePage, renderLeasePage, renderMessagePage } from './renderPages.js';
 import { COMMON_HEADERS, sendPage } from './sendPage.js';
 import { readTokenCookie, setTokenCookie } from './tokenCookie.js';
@@ -100,8 +100,14 @@ const handleTenantReturn = ({ adapters, request, response }, language) => {
 const handleLandlordReturn = ({ response }, language) =>
   sendPage(response, renderMessagePage(language, 'landlordReturn'), { allowsFraming: true });
 
+// cloudfunctions.net removes the function's name from the path. A Firebase Hosting rewrite keeps it.
+const listPathSegments = ({ path }) => {
+  const segments = path.split('/').slice(1);
+  return segments[0] === PAGE_FUNCTION_NAME ? segments.slice(1) : segments;
+};
+
 const routeRequest = (context) => {
-  const [, firstSegment = '', secondSegment = ''] = context.request.path.split('/');
+  const [firstSegment = '', secondSegment = ''] = listPathSegments(context.request);
   const language = LANGUAGES.find((candidate) => candidate === secondSegment);
   if (language && firstSegment === RETURN_PATH_BY_PARTY.tenant) {
     return handleTenantReturn(context, language);

@@ -48,6 +48,12 @@ describe('the page of a sent contract', () => {
     html = await fetchHtml(sentCase.link);
   });
 
+  test("is served when the request's path keeps the function's name", async () => {
+    // The emulator removes the first occurrence.
+    const link = sentCase.link.replace('/signingPage', '/signingPage/signingPage');
+    expect(await listRouteStatuses(link)).toEqual(VALID_LINK_STATUSES);
+  });
+
   test('escapes names', () => {
     expect(html).toContain('Bjørn Łukasz Čáppa &amp; &lt;Sønn&gt;');
   });

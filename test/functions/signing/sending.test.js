@@ -1,4 +1,5 @@
 import { eidSigning } from '../../../dev/standIns/eid/adapter.js';
+import { MAX_FILE_BYTES } from '../../../domain/schemas/attachment.js';
 import { createMediaStore } from '../../../functions/files/mediaStore.js';
 import { NAME_WITH_MARKUP } from '../../domain/documents/leaseBuilders.js';
 import { buildAttachment } from '../../support/books.js';
@@ -116,6 +117,14 @@ describe('the draft stays a draft', () => {
     const draftCase = await createDraftCase();
     const pdfKey = await storePdf(draftCase.landlord, Buffer.from('%PDF-1.7 and nothing else'));
     await expectRefusal(draftCase, sendDraft(draftCase, { pdfKey }), 'pdfUnreadable');
+  });
+
+  test('when the signature record would take the PDF past the file size limit', async () => {
+    const draftCase = await createDraftCase();
+    const paddedBytes = Buffer.alloc(MAX_FILE_BYTES, ' ');
+    draftCase.pdfBytes.copy(paddedBytes);
+    const pdfKey = await storePdf(draftCase.landlord, paddedBytes);
+    await expectRefusal(draftCase, sendDraft(draftCase, { pdfKey }), 'leaseTooLarge');
   });
 
   test("when the PDF is another user's", async () => {

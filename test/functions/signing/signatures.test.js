@@ -1,8 +1,6 @@
-import { addHours } from 'date-fns/addHours';
-
 import { FUNCTIONS_URL } from '../../../dev/environment.js';
 import { eidSigning } from '../../../dev/standIns/eid/adapter.js';
-import { STORAGE_QUOTA_BYTES } from '../../../domain/files.js';
+import { createChunkId, STORAGE_QUOTA_BYTES } from '../../../domain/files.js';
 import { computeSha256 } from '../../../functions/common/hash.js';
 import { createMediaStore } from '../../../functions/files/mediaStore.js';
 import { NAME_WITH_MARKUP } from '../../domain/documents/leaseBuilders.js';
@@ -214,14 +212,29 @@ test('full storage postpones the signed status until there is room for the PDF',
   expect(await readSigningState(sentCase)).toEqual(SIGNED_STATE);
 });
 
-test('a signed copy that the mail server refused is sent once by the hourly job', async () => {
+test('a file that the landlord stored in advance never becomes the signed PDF', async () => {
   const sentCase = await createSentCase();
-  await setMailRejected(sentCase.tenantEmail, true);
+  // A first completion gives the key and size that the landlord could compute.
   await signAs(sentCase, 'landlord', 'tenant');
+  const mediaStore = createMediaStore(db, sentCase.landlord.userId);
+  const predictedKey = (await readContract(sentCase)).signedPdfKey;
+  const data = (await mediaStore.get(predictedKey)).fill('other terms').toString('base64');
+  await updateDocument('fileChunks', createChunkId(predictedKey, 0), { data });
+  await updateDocument('contracts', sentCase.contractId, { status: 'partially_signed' });
+
+  await callForContract(sentCase, 'getSigningStatus');
+  const signedBytes = await mediaStore.get((await readContract(sentCase)).signedPdfKey);
+  expect(signedBytes.indexOf(sentCase.pdfBytes)).toBe(0);
+});
+
+test('a signed copy that the mail server refused is sent once by the hourly job', async () => {
+  const sentCase = await createCaseWithLostCallbacks();
+  await setMailRejected(sentCase.tenantEmail, true);
+  await callForContract(sentCase, 'getSigningStatus', createServer({ now: '1993-01-01T12:00Z' }));
   expect(await readSigningState(sentCase)).toEqual(SIGNED_STATE);
 
   await setMailRejected(sentCase.tenantEmail, false);
-  const laterServer = createServer({ now: addHours(new Date(), 1) });
+  const laterServer = createServer({ now: '1993-01-01T13:00Z' });
   await laterServer.runSchedule('retrySignedCopies');
   await laterServer.runSchedule('retrySignedCopies');
   expect(await listMailSubjects(sentCase.tenantEmail)).toEqual([LINK_SUBJECT, COPY_SUBJECT]);
