@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { processMatches } from '../common/processMatches.js';
 import { convertToRecord } from '../common/records.js';
@@ -10,6 +11,9 @@ const WINDOW_DAYS = 3;
 
 // A device that returns after this delay still has the file, and uploads it again.
 const ABANDONED_UPLOAD_DAYS = 7;
+
+// Until an interrupted removal is finished, no device can upload to its key.
+const INTERRUPTED_REMOVAL_MINUTES = 10;
 
 const filterByWindow = (query, windowEnd) =>
   query
@@ -25,11 +29,18 @@ const sweepDependents = async ({ db, clock }) => {
   }
 };
 
-const sweepFiles = async ({ db, clock }) => {
-  const updatedBefore = subDays(clock.now(), ABANDONED_UPLOAD_DAYS);
-  await processMatches(filterByWindow(db.collection('files'), updatedBefore), (file) =>
-    removeUnusedFile(db, file.get('authUserId'), file.id, { updatedBefore }),
+const removeUnusedFiles = (query, updatedBefore) =>
+  processMatches(query, (file) =>
+    removeUnusedFile(query.firestore, file.get('authUserId'), file.id, { updatedBefore }),
   );
+
+const sweepFiles = async ({ db, clock }) => {
+  const files = db.collection('files');
+  const interruptedBefore = subMinutes(clock.now(), INTERRUPTED_REMOVAL_MINUTES);
+  await removeUnusedFiles(files.where('isRemoving', '==', true), interruptedBefore);
+
+  const abandonedBefore = subDays(clock.now(), ABANDONED_UPLOAD_DAYS);
+  await removeUnusedFiles(filterByWindow(files, abandonedBefore), abandonedBefore);
 };
 
 /** Deletes the remaining dependents of deleted records, and files that no record refers to. */

@@ -10,7 +10,9 @@ export const sendMail = async ({ mail }, message) => {
   try {
     await mail.send(message);
   } catch (cause) {
-    logError('Sending mail failed', { reason: cause.message });
+    // The mail server's response can quote the recipient, the sign-in code or the signing link.
+    const reason = cause.responseCode ? `SMTP status ${cause.responseCode}` : cause.message;
+    logError('Sending mail failed', { code: cause.code, reason });
     throw new AppError('mailFailed', {}, { cause });
   }
 };

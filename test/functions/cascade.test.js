@@ -124,6 +124,13 @@ describe('sweepOrphans', () => {
     expect(await readStorageBytes(landlord)).toBe(expectedStorageBytes);
   });
 
+  test('finishes an interrupted removal without waiting 7 days', async () => {
+    const fields = { isRemoving: true, updatedAt: new Date('1992-01-10T02:00Z') };
+    await updateDocument('files', await storeFile(landlord), fields);
+    await runSweep();
+    expect(await listRecords(landlord, 'files')).toEqual([]);
+  });
+
   test('keeps an old file that is attached', async () => {
     const { fileKey } = await attachFile(landlord, landlord.books.expenses[0]);
     await updateDocument('files', fileKey, { updatedAt: new Date('1992-01-02T12:00Z') });

@@ -7,6 +7,8 @@ const DEFAULT_TIMEOUT_MS = 60_000;
 const ERROR_CODE_BY_FIREBASE_CODE = {
   'permission-denied': 'permissionDenied',
   'invalid-argument': 'invalidInput',
+  // Firestore Lite gives this code to every HTTP 400, which no retry can fix.
+  'failed-precondition': 'invalidInput',
   'not-found': 'notFound',
   'functions/deadline-exceeded': 'timeout',
   'functions/unauthenticated': 'signedOut',
