@@ -7,7 +7,8 @@ import { createSmtpMail } from './adapters/smtpMail.js';
 import { createFunctions } from './createFunctions.js';
 import { getPublicUrl, getSmtpSettings, SECRETS } from './settings.js';
 
-setGlobalOptions({ secrets: SECRETS });
+// An idle instance already uses about 100 MiB of the default 256 MiB.
+setGlobalOptions({ memory: '512MiB', secrets: SECRETS });
 
 // Settings have values only at run time. An instance with an http URL serves no request.
 onInit(getPublicUrl);

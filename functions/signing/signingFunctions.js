@@ -6,18 +6,19 @@ import { AppError } from '../../domain/errors.js';
 import { idField } from '../../domain/schemas/fields.js';
 import { defineSchedule } from '../common/defineBackgroundFunctions.js';
 import { defineCallable } from '../common/defineCallable.js';
-import { isLiveRecord } from '../common/records.js';
-import { fileKeyField } from '../files/fileFunctions.js';
+import { HIGH_MEMORY_OPTIONS } from '../common/runtimeOptions.js';
+import { fileKeyField } from '../files/fileKeyField.js';
 import { createSigningOrder } from './createSigningOrder.js';
 import { cancelContract } from './endSigning.js';
+import { handleCallback } from './handleCallback.js';
 import { handlePageRequest } from './page/handlePageRequest.js';
 import { refreshSigning } from './refreshSigning.js';
 import { retrySignedCopies } from './signedCopies.js';
 import { describeLink, resendLink } from './signingLinks.js';
-import { getOrdersCollection, readSigningRecords } from './signingRecords.js';
+import { readSigningRecords } from './signingRecords.js';
 
 // One request can hold several copies of a 10 MB PDF, and waits for the provider and for mail.
-const RUNTIME_OPTIONS = { memory: '1GiB', concurrency: 8, timeoutSeconds: 120 };
+const RUNTIME_OPTIONS = { ...HIGH_MEMORY_OPTIONS, timeoutSeconds: 120 };
 
 const contractIdSchema = z.object({ contractId: idField });
 const orderSchema = contractIdSchema.extend({
@@ -35,19 +36,6 @@ const getSigningStatus = async (adapters, contractKey) => {
     link: describeLink(order, adapters.clock),
     isSignedCopyQueued: Boolean(order.signedCopyQueuedAt),
   };
-};
-
-// The request only names a contract to refresh, and an unknown one gets the same response.
-const handleCallback = async (adapters, request, response) => {
-  const contractId = contractIdSchema.safeParse(request.query).data?.contractId;
-  const order = contractId && (await getOrdersCollection(adapters.db).doc(contractId).get());
-  try {
-    if (order && isLiveRecord(order)) await refreshSigning(adapters, order.data());
-    response.sendStatus(204);
-  } catch (error) {
-    if (!(error instanceof AppError)) throw error;
-    response.sendStatus(503);
-  }
 };
 
 export const createSigningFunctions = (adapters) => {

@@ -12,6 +12,7 @@ import { defineSchedule } from '../common/defineBackgroundFunctions.js';
 import { defineCallable } from '../common/defineCallable.js';
 import { processMatches } from '../common/processMatches.js';
 import { convertToRecord } from '../common/records.js';
+import { HIGH_MEMORY_OPTIONS } from '../common/runtimeOptions.js';
 import { sendToPortal } from './sendToPortal.js';
 import {
   beginAttempt,
@@ -27,6 +28,12 @@ const filingSchema = z.object({
   formType: formTypeField,
   previewedPayload: z.record(z.unknown()),
 });
+
+const FILING_OPTIONS = {
+  ...HIGH_MEMORY_OPTIONS,
+  schema: filingSchema,
+  timeoutSeconds: SUBMIT_TIMEOUT_SECONDS,
+};
 
 const submitToTaxPortal = async (adapters, userId, input) => {
   if (!adapters.taxPortal) throw new AppError('portalUnavailable');
@@ -54,12 +61,11 @@ const failInterruptedSubmissions = ({ db, clock }) =>
 export const createTaxFunctions = (adapters) => ({
   getTaxPortalStatus: defineCallable({}, () => ({ isAvailable: Boolean(adapters.taxPortal) })),
 
-  submitToTaxPortal: defineCallable(
-    { schema: filingSchema, timeoutSeconds: SUBMIT_TIMEOUT_SECONDS },
-    ({ input, userId }) => submitToTaxPortal(adapters, userId, input),
+  submitToTaxPortal: defineCallable(FILING_OPTIONS, ({ input, userId }) =>
+    submitToTaxPortal(adapters, userId, input),
   ),
 
-  markFiledByHand: defineCallable({ schema: filingSchema }, async ({ input, userId }) => {
+  markFiledByHand: defineCallable(FILING_OPTIONS, async ({ input, userId }) => {
     const payload = await verifyPayload(adapters, userId, { ...input, isFiledByHand: true });
     const { id, status } = await storeFilingByHand(adapters, userId, payload);
     return { id, status };
