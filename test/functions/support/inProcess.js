@@ -1,7 +1,14 @@
 // Runs the functions in the test's process, for tests that need a fixed clock or a failing adapter.
-// A schedule sees every test's data, so its tests use a past year of their own.
-import { createFunctions } from '../../../functions/createFunctions.js';
+import { readFileSync } from 'node:fs';
+
+import { enforceIndexes } from '../../../dev/functions/enforceIndexes.js';
 import { devAdapters } from '../../../dev/functions/index.js';
+import { createFunctions } from '../../../functions/createFunctions.js';
+
+// A schedule reads every user's data. Before this instant, only its own tests' data is due.
+const MAX_SCHEDULE_TIME = '2010-01-01';
+
+enforceIndexes(JSON.parse(readFileSync('firestore.indexes.json', 'utf8')));
 
 /** `now` is an ISO instant; `adapters` replace the dev entry's. */
 export const createServer = ({ now, ...adapters } = {}) => {
@@ -17,6 +24,12 @@ export const createServer = ({ now, ...adapters } = {}) => {
         throw Object.assign(error, { code: error.details?.code });
       }
     },
-    runSchedule: (name) => functions[name].run({ scheduleTime: clock.now().toISOString() }),
+    runSchedule: (name) => {
+      const scheduleTime = clock.now().toISOString();
+      if (scheduleTime >= MAX_SCHEDULE_TIME) {
+        throw new Error(`runSchedule needs a now before ${MAX_SCHEDULE_TIME}, got ${scheduleTime}`);
+      }
+      return functions[name].run({ scheduleTime });
+    },
   };
 };
