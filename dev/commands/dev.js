@@ -29,7 +29,7 @@ Leiebok is ready. Press Ctrl-C to stop it; its data is then discarded.
   Sign in  ${SAMPLE_EMAIL} has sample books; any other address starts empty
   Mailbox  ${STAND_INS_URL}/mailbox shows the sign-in code and the tenant's link
   e-ID     ${STAND_INS_URL}/eid makes signing slow or failing
-  Portal   ${STAND_INS_URL}/tax-portal sets how the tax portal answers
+  Portal   ${STAND_INS_URL}/tax-portal sets how the tax portal responds
   Log      ${EMULATOR_LOG_PATH}
 `);
 };

@@ -5,5 +5,5 @@ export const LABEL_BY_MODE = {
   accept: 'Accept',
   reject: 'Reject',
   slow: `Slow: accept after ${SLOW_RESPONSE_MS / 1000} seconds`,
-  timeout: 'Time out: store the filing, but never answer',
+  timeout: 'Time out: store the filing, but never respond',
 };

@@ -36,11 +36,11 @@ const expectRefusal = async (draftCase, sending, code) => {
 const createServerWithSigning = (methods) =>
   createServer({ signing: { ...eidSigning, ...methods } });
 
-/** A server on which `runMeanwhile` completes while the provider is creating the order. */
-const createInterruptedServer = (runMeanwhile) =>
+/** A server on which `runConcurrentChange` completes while the provider is creating the order. */
+const createInterruptedServer = (runConcurrentChange) =>
   createServerWithSigning({
     createOrder: async (contract) => {
-      await runMeanwhile();
+      await runConcurrentChange();
       return eidSigning.createOrder(contract);
     },
   });

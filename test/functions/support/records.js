@@ -4,7 +4,7 @@ import { createMediaStore } from '../../../functions/files/mediaStore.js';
 import { buildAttachment, createId } from '../../support/books.js';
 import { db, readDocument, seedRecords } from '../../support/emulator.js';
 
-export const FILE_SIZE_BYTES = 1000;
+const FILE_SIZE_BYTES = 1000;
 
 export const createList = (length, createItem) =>
   Array.from({ length }, (_, index) => createItem(index));
