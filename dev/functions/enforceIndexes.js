@@ -23,9 +23,10 @@ const addFilter = (shape, fieldPath, operator) =>
 export const enforceIndexes = (indexConfig) => {
   const shapeByQuery = new WeakMap();
 
-  // An AggregateField does not expose its path, so it is compared with each indexed one.
-  const addSum = (shape, aggregateFieldByAlias) => {
+  const addAggregate = (shape, aggregateFieldByAlias) => {
     const [aggregateField] = Object.values(aggregateFieldByAlias);
+    if (aggregateField.aggregateType === 'count') return shape;
+    // An AggregateField does not expose its path, so it is compared with each indexed one.
     const summedField = indexConfig.indexes
       .flatMap(({ fields }) => fields)
       .find(({ fieldPath }) => AggregateField.sum(fieldPath).isEqual(aggregateField));
@@ -48,5 +49,5 @@ export const enforceIndexes = (indexConfig) => {
 
   wrapBuilder('where', addFilter);
   wrapBuilder('orderBy', addSortedField);
-  wrapBuilder('aggregate', addSum);
+  wrapBuilder('aggregate', addAggregate);
 };
