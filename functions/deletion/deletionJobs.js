@@ -51,9 +51,9 @@ export const beginAccountDeletion = ({ db, clock }, userId) =>
     return storeJob(scope, { authUserId: userId, closedHouseIds, startedAt: clock.now() });
   });
 
-export const isHouseBeingDeleted = async ({ db, transaction }, houseId) => {
+export const isHouseBeingDeleted = async (db, houseId) => {
   const jobs = db.collection(JOB_COLLECTION).where('closedHouseIds', 'array-contains', houseId);
-  return !(await transaction.get(jobs.limit(1))).empty;
+  return !(await jobs.limit(1).get()).empty;
 };
 
 const queryJobTargets = (db, collection, { authUserId, houseId }) => {

@@ -16,7 +16,7 @@ export const createHouse = ({ db, clock }, userId, { id, ...fields }) =>
 
     const house = await scope.transaction.get(db.collection('houses').doc(id));
     // File keys and parent checks rely on a house id having one owner while it has documents.
-    if (house.exists || (await isHouseBeingDeleted(scope, id))) {
+    if (house.exists || (await isHouseBeingDeleted(db, id))) {
       throw new AppError('invalidInput', { field: 'id', fieldCode: 'required' });
     }
 

@@ -1,4 +1,4 @@
-import { AggregateField, FieldValue } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { AppError } from '../../domain/errors.js';
 import { BYTES_PER_MEGABYTE, STORAGE_QUOTA_BYTES } from '../../domain/files.js';
@@ -8,6 +8,7 @@ import { loadAccount, loadAccountWithHouse } from '../common/accounts.js';
 import { queryOwnedDocuments } from '../common/records.js';
 import { runUserTransaction } from '../common/runUserTransaction.js';
 import { createUpdatedAt } from '../common/writeMetadata.js';
+import { sumStoredBytes } from '../files/storageQuota.js';
 import { createHouse } from '../houses/createHouse.js';
 
 /** Returns the same id for a repeated call, and the next unused one after the house is deleted. */
@@ -18,12 +19,8 @@ const deriveHouseId = (account, { backupCreatedAt, houseId }, attempt = 0) => {
     : id;
 };
 
-const sumUploadedBytes = async ({ db, transaction, userId }, houseId) => {
-  const totalQuery = queryOwnedDocuments(db, 'files', userId)
-    .where('houseId', '==', houseId)
-    .aggregate({ sizeBytes: AggregateField.sum('sizeBytes') });
-  return (await transaction.get(totalQuery)).data().sizeBytes;
-};
+const sumUploadedBytes = ({ db, userId }, houseId) =>
+  sumStoredBytes(queryOwnedDocuments(db, 'files', userId).where('houseId', '==', houseId));
 
 /** Refuses, without writing, a restore that the house limit or the storage quota would stop. */
 export const assertRestoreCapacity = async (scope, { backupCreatedAt, houses }) => {

@@ -1,5 +1,6 @@
 import { createChunkId, createFileKey } from '../../domain/files.js';
 import { beginAccountDeletion, beginHouseDeletion } from '../../functions/deletion/deletionJobs.js';
+import { recountStorage } from '../../functions/files/storageQuota.js';
 import {
   buildBooks,
   buildContract,
@@ -86,6 +87,16 @@ describe('deleteHouse', () => {
     });
   });
 
+  test("keeps the charge for the other house's concurrent uploads", async () => {
+    const landlord = await createLandlordWithTwoHouses();
+    const secondHouse = { userId: landlord.userId, houseId: landlord.books.houses[1].id };
+    const uploadFiles = async () => {
+      for (let index = 0; index < 20; index += 1) await storeFile(secondHouse);
+    };
+    await Promise.all([deleteHouse(landlord), uploadFiles()]);
+    expect(await readStorageBytes(landlord)).toBe(21_000);
+  });
+
   test('deletes a half-uploaded file', async () => {
     const landlord = await createLandlord();
     const { userId, houseId } = landlord;
@@ -140,6 +151,12 @@ describe('deleteHouse', () => {
     await beginHouseDeletion(CRASHED_SERVER, landlord.userId, landlord.houseId);
     await expect(storeFile(landlord)).rejects.toMatchObject({ code: 'houseDeleted' });
   });
+});
+
+test('concurrent storage recounts all succeed', async () => {
+  const landlord = await createLandlordWithTwoHouses();
+  await Promise.all(createList(3, () => recountStorage(db, landlord.userId)));
+  expect(await readStorageBytes(landlord)).toBe(2000);
 });
 
 describe('deleteAccount', () => {
