@@ -4,6 +4,7 @@ import { readBooksFile } from './booksFile.js';
 import { buildReturnXml, FIRST_SCHEMA_YEAR } from './returnXml.js';
 
 const REASON_BY_BLOCKER = {
+  restoreIncomplete: 'A house is only partly restored.',
   taxIdMissing: 'The tax ID (profile.taxId) is missing or invalid.',
   nothingToReport: 'There is nothing to report: no taxable letting and no deductible cost.',
   yearNotStarted: 'The year has not started.',

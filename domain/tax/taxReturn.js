@@ -11,6 +11,7 @@ const listBlockers = (books, houseYears, { year, today, isFiledByHand }) => {
   // A correction by hand may remove every figure of the earlier filing.
   const mayBeEmpty = isFiledByHand && findFiledSubmission(books.submissions, year) !== null;
   return [
+    books.houses.some((house) => house.isRestoring) && 'restoreIncomplete',
     !isFiledByHand && !isValidTaxId(books.profile.taxId ?? '') && 'taxIdMissing',
     !mayBeEmpty && !houseYears.some(isReported) && 'nothingToReport',
     // Skatteetaten's schema accepts any year and a negative income.

@@ -15,7 +15,13 @@ const CODES_BY_TEXT_GROUP = {
   submissionStatuses: STATUSES,
   submissionMessages: STATUSES,
   submissionFailures: ['timeout', 'portalError', 'interrupted'],
-  errors: ['taxIdMissing', 'nothingToReport', 'yearNotStarted', 'incomeNegative'],
+  errors: [
+    'taxIdMissing',
+    'nothingToReport',
+    'yearNotStarted',
+    'incomeNegative',
+    'restoreIncomplete',
+  ],
   omissionReasons: ['ownHomeHalf', 'withinOwnHomeLimit', 'withinAllowance', 'noShare'],
   taxNotes: [
     'maintenanceAfterTaxFreeYears',

@@ -10,6 +10,10 @@ const BlockerBanner = ({ code, year, hasOmissions }) => {
   const isAllTaxFree = code === 'nothingToReport' && hasOmissions;
 
   const actionByCode = {
+    restoreIncomplete: {
+      label: t('restore.resume'),
+      onPress: () => navigation.navigate('Restore'),
+    },
     taxIdMissing: { label: t('tax.addTaxId'), onPress: () => navigation.navigate('ProfileForm') },
     nothingToReport: {
       label: t('common.goToHouses'),

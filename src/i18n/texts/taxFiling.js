@@ -63,6 +63,7 @@ export const en = {
     taxIdMissing: 'Your profile has no tax ID, and the tax portal needs it.',
     nothingToReport:
       'This year has nothing to report. Add a signed contract, a stay or an expense, or choose another year.',
+    restoreIncomplete: 'A house is only partly restored. Finish the restore before you file.',
     yearNotStarted: 'This year has not started yet. Choose an earlier one.',
     incomeNegative: 'A house has negative income this year. Correct it before you file.',
     payloadChanged:
@@ -141,6 +142,8 @@ export const nb = {
     taxIdMissing: 'Profilen din mangler fødselsnummer, og Skatteetaten trenger det.',
     nothingToReport:
       'Dette året har ingenting å oppgi. Legg til en signert kontrakt, et opphold eller en utgift, eller velg et annet år.',
+    restoreIncomplete:
+      'En bolig er bare delvis gjenopprettet. Fullfør gjenopprettingen før du leverer.',
     yearNotStarted: 'Dette året har ikke begynt ennå. Velg et tidligere år.',
     incomeNegative: 'En bolig har negativ inntekt dette året. Rett det før du leverer.',
     payloadChanged:

@@ -8,7 +8,6 @@ import {
   isRetryable,
   listSubmissionsOfForm,
 } from '../../../domain/tax/submissions';
-import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -76,7 +75,6 @@ const SubmitReturnScreen = ({ navigation, route: { params } }) => {
 
   return (
     <Screen footer={footer} scrollRef={scrollRef}>
-      <IncompleteRestoreBanner />
       <YearPicker year={year} onChange={(newYear) => navigation.setParams({ year: newYear })} />
       <AppText variant="label" color="secondary">
         {t('submit.formType')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { isFiled } from '../../../domain/tax/filingStatus';
 import { DEFAULT_FORM_TYPE } from '../../../domain/tax/payload';
 import { findSubmissionOfPayload } from '../../../domain/tax/submissions';
-import IncompleteRestoreBanner from '../../components/backup/IncompleteRestoreBanner';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import ErrorBanner from '../../components/common/ErrorBanner';
@@ -62,7 +61,6 @@ const TaxSheetScreen = ({ route }) => {
 
   return (
     <Screen footer={renderFooter()}>
-      <IncompleteRestoreBanner />
       {preview.blockers.length === 0 && (
         <AppText color="secondary">{t('taxSheet.instructions', { year })}</AppText>
       )}

@@ -164,6 +164,12 @@ describe('blockers', () => {
     ]);
   });
 
+  test('a partly restored house blocks', () => {
+    const books = { ...buildOneFlatBooks(), houses: [buildHouse({ isRestoring: true })] };
+
+    expect(prepareReturn(books).blockers).toEqual(['restoreIncomplete']);
+  });
+
   test('negative income blocks', () => {
     expect(
       prepareReturn(buildBooks({ otherIncomes: [buildOtherIncome({ amount: -500_00 })] })).blockers,
