@@ -9,6 +9,7 @@ import {
   buildContract,
   buildExpense,
   buildHouse,
+  buildPayment,
   createId,
 } from '../support/books.js';
 import { listRecords } from '../support/emulator.js';
@@ -232,4 +233,28 @@ test('Undo warns of attached receipts and deletes them', async ({ app, signInWit
   await expect(app.getText('The receipt that you attached is deleted too.')).toBeVisible();
   await app.answerDialog('Undo import');
   await expectStoredValues(landlord, 'attachments', 'name').toEqual([]);
+});
+
+test('imported rent that was written off deletes the write-off', async ({
+  app,
+  signInWithBooks,
+}) => {
+  const contract = buildContract({
+    startDate: '2026-03-01',
+    endDate: '2026-03-31',
+    monthlyRent: 12_000_00,
+  });
+  const writeOff = buildPayment(contract, {
+    kind: 'write_off',
+    date: '2026-03-31',
+    amount: 12_000_00,
+  });
+  const landlord = await signInWithBooks(
+    buildBooks({ contracts: [contract], payments: [writeOff] }),
+  );
+  await openImport(app);
+  await chooseFile(app, BANK_FILE);
+  await saveImport(app, 'Import 4 rows');
+
+  await expectStoredValues(landlord, 'payments', 'kind').toEqual(['payment']);
 });

@@ -29,7 +29,7 @@ const AttachmentSection = ({ contract, kind, title }) => {
   );
 };
 
-/** Takes the place of the form once a contract is past draft. */
+/** Replaces the form once a contract is past draft. */
 const LockedContract = ({ contract }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

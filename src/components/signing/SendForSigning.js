@@ -12,7 +12,7 @@ import Screen from '../common/Screen';
 import LeasePdfButton from '../contracts/LeasePdfButton';
 import LockedContractFields from '../contracts/LockedContractFields';
 
-/** The last look at a draft before it is locked. `sending` is from useAction. */
+/** Shows a draft for confirmation before it is sent. `sending` is from useAction. */
 const SendForSigning = ({ contract, sending }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -8,12 +8,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectFiledSubmission, selectTaxReturn } from '../../store/taxSelectors';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Columns from '../common/Columns';
 import Figure from '../common/Figure';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
 import SubmissionPill from './SubmissionPill';
 
-/** A year's tax and how far its filing has come. `latestSubmission` is undefined without one. */
+/** A year's tax and its filing status. `latestSubmission` is undefined without one. */
 const TaxYearCard = ({ year, latestSubmission }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +34,7 @@ const TaxYearCard = ({ year, latestSubmission }) => {
           <Pill label={t(hasReturn ? 'tax.notFiled' : 'tax.nothingToFile')} />
         )}
       </Row>
-      <Row>
+      <Columns count={2}>
         <Figure
           variant="figure"
           label={t(taxable < 0 ? 'figures.loss' : 'explanation.taxable')}
@@ -47,7 +48,7 @@ const TaxYearCard = ({ year, latestSubmission }) => {
           amount={taxDue}
           testID="tax-due"
         />
-      </Row>
+      </Columns>
       {hasReturn && !filedSubmission && (
         <AppText variant="meta" color="secondary">
           {t('tax.dueDate', { day: formatLongDay(getFilingDueDate(year)) })}

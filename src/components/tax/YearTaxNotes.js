@@ -34,7 +34,7 @@ const CeilingBanner = ({ year, houseReport: { houseId, exceededCeiling } }) => {
   );
 };
 
-/** What a landlord must know before relying on the tax of `report`, a year report. */
+/** Warns of unconfirmed rates, changes since filing and exceeded ceilings in a year `report`. */
 const YearTaxNotes = ({ year, report }) => {
   const { t } = useTranslation();
   return (

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { capitalize } from '../../utils/capitalize';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Columns from '../common/Columns';
 import Figure from '../common/Figure';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
@@ -27,11 +28,11 @@ const MonthRow = ({ month, hasPayments }) => {
         <AppText variant="cardTitle">{capitalize(formatMonth(month.month))}</AppText>
         <Pill tone={TONE_BY_STATUS[status]} label={t(`monthStatuses.${status}`)} />
       </Row>
-      <Row>
+      <Columns count={3}>
         <Figure label={t('payments.due')} amount={month.due} />
         <Figure label={t('payments.paid')} amount={month.paid} />
         <Figure label={t('payments.owed')} amount={month.owed} />
-      </Row>
+      </Columns>
     </Card>
   );
 };

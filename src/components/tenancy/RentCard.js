@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { sumAmounts } from '../../../domain/money';
 import { listUnpaidMonths } from '../../../domain/tenancy/ledger';
 import { computeExcessWriteOff } from '../../../domain/tenancy/writeOffs';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarkPaid } from '../../hooks/useMarkPaid';
+import { SPACING } from '../../theme/tokens';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
@@ -24,7 +26,7 @@ const RentCard = ({ tenancy, onOpen }) => {
   const owedMonthCount = ledger.months.filter(({ owed }) => owed > 0).length;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <NextRentRow month={listUnpaidMonths(ledger)[0]} markPaid={markMonthPaid} />
       {lastPayments.length > 0 && (
         <Banner
@@ -65,5 +67,7 @@ const RentCard = ({ tenancy, onOpen }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ card: { gap: SPACING.card } });
 
 export default RentCard;

@@ -28,7 +28,8 @@ export const en = {
     reminderTitle: 'Reminder',
     reminderCopied: 'Copied. Paste it into a message.',
     kind: 'Type',
-    paymentHint: 'Any amount. It settles the oldest month first and does not change your tax.',
+    paymentHint:
+      'Any amount. It settles the oldest month first. The rent is already counted as income.',
     writeOffHint: 'For rent that is lost for good. It is deducted as a cost on its date.',
     writeOffNote:
       'You have written off {{amount}}. If this pays or removes some of that rent, the write-off is reduced to match.',
@@ -91,7 +92,8 @@ export const nb = {
     reminderTitle: 'Påminnelse',
     reminderCopied: 'Kopiert. Lim den inn i en melding.',
     kind: 'Type',
-    paymentHint: 'Valgfritt beløp. Det dekker den eldste måneden først og endrer ikke skatten.',
+    paymentHint:
+      'Valgfritt beløp. Det dekker den eldste måneden først. Leien er allerede ført som inntekt.',
     writeOffHint: 'For leie som er endelig tapt. Den trekkes fra som kostnad på denne datoen.',
     writeOffNote:
       'Du har tapsført {{amount}}. Blir noe av den leien betalt eller borte med dette, reduseres tapsføringen tilsvarende.',

@@ -40,7 +40,7 @@ export const en = {
 
 export const nb = {
   houseUses: {
-    rental: 'Jeg bare leier den ut',
+    rental: 'Jeg leier den bare ut',
     own_home_half: 'Egen bolig, jeg bruker minst halvparten',
     own_home_most: 'Egen bolig, jeg leier ut over halvparten',
     own_holiday_home: 'Fritidsbolig som jeg også bruker selv',
