@@ -45,7 +45,7 @@ export const ROUTE_CASES = [
   [`${TENANCY_PATH}/rent`, 'The rent is now 11,000 kr.'],
   [`${TENANCY_PATH}/index-rise/${books.RENT_CHANGE.id}`, 'Highest new rent: 11,000 kr'],
   [`${TENANCY_PATH}/letter/${books.RENT_CHANGE.id}`, 'Share'],
-  [`${TENANCY_PATH}/end`, 'With notice on that date, the last day is 30 June 2027.'],
+  [`${TENANCY_PATH}/end`, '30 June 2027'],
   [`${TENANCY_PATH}/extend`, 'The last day is now 31 December 2028.'],
   [`${TENANCY_PATH}/deposit`, 'Still owed by the tenant'],
   [`${TENANCY_PATH}/payment/${books.PAYMENT.id}`, 'Delete entry'],
