@@ -92,16 +92,26 @@ test('a double tap on Save stores one expense', async ({ app, signInWithBooks })
   await expect(app.getFigure('expense-summary')).toHaveText('1 expense · 499 kr');
 });
 
-test('an ambiguous amount gets a field error and stays as typed', async ({
+test('in English, "3,000" is three thousand kroner', async ({ app, signInWithBooks }) => {
+  await signInWithBooks(undefined, '/expense');
+  await app.fillFields({ Amount: '3,000', Supplier: 'Maxbo' });
+
+  await expect(app.getField('Amount')).toHaveValue('3 000');
+});
+
+test('in Bokmål, "3,000" gets a field error and stays as typed', async ({
   app,
   signInWithBooks,
 }) => {
-  await signInWithBooks();
-  await fillExpense(app, { supplier: 'Maxbo', amount: '3,000' });
-  await app.tapButton('Save');
+  await signInWithBooks(undefined, '/settings');
+  await app.getByRole('radio', 'Norsk bokmål').click();
+  await app.openTab('Boliger');
+  await app.tapButton('Ny utgift');
+  await app.getField('Beløp').fill('3,000');
+  await app.tapButton('Lagre');
 
-  await expect(app.getText('The comma could mean thousands or øre')).toBeInViewport();
-  await expect(app.getField('Amount')).toHaveValue('3,000');
+  await expect(app.getText('Kommaet kan bety tusen eller øre')).toBeInViewport();
+  await expect(app.getField('Beløp')).toHaveValue('3,000');
 });
 
 test('the browser’s Back asks before it discards a changed form', async ({
