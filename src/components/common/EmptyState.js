@@ -15,7 +15,7 @@ const EmptyState = ({ icon, title, message, action }) => (
     <AppText color="secondary" style={styles.text}>
       {message}
     </AppText>
-    {action && <Button {...action} />}
+    {action && <Button style={styles.action} {...action} />}
   </View>
 );
 
@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     paddingVertical: 32,
     paddingHorizontal: SPACING.page,
   },
+  action: { minWidth: 160, marginTop: SPACING.tight },
   text: { textAlign: 'center', maxWidth: 360 },
 });
 

@@ -8,11 +8,13 @@ const LargeAmount = ({ amount, color = 'ink', testID }) => {
   const text = useFormat().formatMoney(amount);
   const suffixIndex = text.search(SUFFIX_PATTERN);
   const textColor = amount < 0 ? 'danger' : color;
+  // The accent colour has enough contrast for large text only.
+  const suffixColor = textColor === 'accent' ? 'primary' : textColor;
 
   return (
     <AppText variant="figure" color={textColor} testID={testID}>
       {text.slice(0, suffixIndex)}
-      <AppText variant="label" color={textColor}>
+      <AppText variant="label" color={suffixColor}>
         {text.slice(suffixIndex)}
       </AppText>
     </AppText>
