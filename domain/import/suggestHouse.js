@@ -1,3 +1,4 @@
+import { memoize } from './memoize.js';
 import { splitWords } from './words.js';
 
 // The surrounding spaces keep "Storgata 1" from matching "Storgata 12".
@@ -31,7 +32,7 @@ export const createHouseSuggester = (
 ) => {
   if (houses.length === 1) return () => houses[0].id;
 
-  const findHouseId = createHouseFinder(houses);
+  const findHouseId = memoize(createHouseFinder(houses));
   const titles = skippedRows.filter(({ code }) => code === 'title').map(({ text }) => text);
   const fileHouseId =
     [titles.join(' '), sheetName, fileName].map(findHouseId).find(Boolean) ?? defaultHouseId;
