@@ -6,6 +6,7 @@ import { filterProposals } from '../../../domain/import/filterProposals';
 import { summarizeProposals } from '../../../domain/import/summarizeProposals';
 import EmptyState from '../../components/common/EmptyState';
 import ListScreen from '../../components/common/ListScreen';
+import NoMatchesState from '../../components/common/NoMatchesState';
 import BulkActions from '../../components/import/BulkActions';
 import FileCard from '../../components/import/FileCard';
 import ImportFooter from '../../components/import/ImportFooter';
@@ -63,15 +64,9 @@ const PreviewStep = ({ flow }) => {
         message={t('import.noRowsMessage')}
       />
     ) : (
-      <EmptyState
-        icon="search-outline"
+      <NoMatchesState
         title={t('import.noMatchTitle')}
-        message={t('expenses.noMatchMessage')}
-        action={{
-          label: t('expenses.clearFilters'),
-          variant: 'secondary',
-          onPress: () => setFilters(NO_FILTERS),
-        }}
+        onClearFilters={() => setFilters(NO_FILTERS)}
       />
     );
 

@@ -7,6 +7,7 @@ import { sumAmounts } from '../../../domain/money';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
+import NoMatchesState from '../../components/common/NoMatchesState';
 import Row from '../../components/common/Row';
 import HouseRecordList from '../../components/houses/HouseRecordList';
 import ExpenseFilters from '../../components/records/ExpenseFilters';
@@ -43,15 +44,9 @@ const ExpensesTab = ({ navigation, houseId }) => {
         }}
       />
     ) : (
-      <EmptyState
-        icon="search-outline"
+      <NoMatchesState
         title={t('expenses.noMatchTitle')}
-        message={t('expenses.noMatchMessage')}
-        action={{
-          label: t('expenses.clearFilters'),
-          variant: 'secondary',
-          onPress: () => setFilters(NO_FILTERS),
-        }}
+        onClearFilters={() => setFilters(NO_FILTERS)}
       />
     );
 
