@@ -1,33 +1,22 @@
-import { useState } from 'react';
-
 import Chip from './Chip';
-import OptionListModal from './OptionListModal';
+import OptionPicker from './OptionPicker';
 
 /** A filter: shows the current option and opens the list. The value null means "all". */
-const SelectChip = ({ label, options, value, onChange }) => {
-  const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = options.find((option) => option.value === value)?.label ?? label;
-
-  return (
-    <>
+const SelectChip = ({ label, value, ...listProps }) => (
+  <OptionPicker
+    title={label}
+    value={value}
+    {...listProps}
+    renderButton={({ valueLabel = label, onPress }) => (
       <Chip
         label={valueLabel}
         aria-label={`${label}: ${valueLabel}`}
         hasMenu
         isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
+        onPress={onPress}
       />
-      {isOpen && (
-        <OptionListModal
-          title={label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-};
+    )}
+  />
+);
 
 export default SelectChip;

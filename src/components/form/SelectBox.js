@@ -1,32 +1,16 @@
-import { useState } from 'react';
-
-import OptionListModal from '../common/OptionListModal';
+import OptionPicker from '../common/OptionPicker';
 import PickerButton from './PickerButton';
 
-const SelectBox = ({ label, options, value, onChange, hasError }) => {
-  const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = options.find((option) => option.value === value)?.label;
-
-  return (
-    <>
-      <PickerButton
-        label={label}
-        valueLabel={valueLabel}
-        icon="chevron-down"
-        hasError={hasError}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionListModal
-          title={label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-};
+const SelectBox = ({ label, options, value, onChange, hasError }) => (
+  <OptionPicker
+    title={label}
+    options={options}
+    value={value}
+    onChange={onChange}
+    renderButton={(buttonProps) => (
+      <PickerButton label={label} icon="chevron-down" hasError={hasError} {...buttonProps} />
+    )}
+  />
+);
 
 export default SelectBox;
