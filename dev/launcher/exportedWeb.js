@@ -11,7 +11,7 @@ import { CommandError } from './lifecycle.js';
 import { CACHE_DIRECTORY, DEV_DIRECTORY } from './paths.js';
 import { assertPortsFree, listenOnLoopback } from './servers.js';
 
-const WEB_OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'web');
+export const WEB_OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'web');
 
 /** With LEIEBOK_SKIP_EXPORT=1 it keeps this port offset's previous export. */
 export const exportWeb = async () => {
