@@ -68,6 +68,7 @@ export const findExceededCeiling = (books, house, year) => {
     items,
     (item) => getValueBeforeYear(item, year) - getValueBeforeYear(item, year + 1),
   );
+  if (straightLine === 0) return null;
   const ceiling = computeDecliningBalance(items, { fromYear: year, year }).total;
   return straightLine > ceiling ? { straightLine, ceiling } : null;
 };

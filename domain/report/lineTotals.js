@@ -1,43 +1,47 @@
 import { getMonthNumber, MONTHS_PER_YEAR } from '../days.js';
-import { isDeductibleCategory } from '../tax/categories.js';
 import { sortBy } from '../sortBy.js';
+import { isDeductibleCategory } from '../tax/categories.js';
 
 const createTotals = () => ({ income: 0, expenses: 0, depreciation: 0 });
 
-const addToTotals = (totals, { kind, amount }) => {
-  if (kind === 'expense') totals.expenses += amount;
-  else if (kind === 'income') totals.income += amount;
-  else if (kind === 'depreciation') totals.depreciation += amount;
-};
+/** Totals by month, January first, and by category. sumLines adds to it. */
+export const createBreakdown = () => ({
+  months: Array.from({ length: MONTHS_PER_YEAR }, createTotals),
+  totalByCategory: new Map(),
+});
 
-export const sumLines = (lines) => {
-  const totals = createTotals();
+/** Returns the totals of `lines` and, in the same pass, adds the lines to `breakdown`. */
+export const sumLines = (lines, { months, totalByCategory } = createBreakdown()) => {
+  let income = 0;
   let shortIncome = 0;
-  lines.forEach((line) => {
-    addToTotals(totals, line);
-    if (line.isShort) shortIncome += line.amount;
+  let expenses = 0;
+  let depreciation = 0;
+
+  lines.forEach(({ kind, date, amount, category, isShort }) => {
+    const month = months[getMonthNumber(date) - 1];
+    if (kind === 'expense') {
+      expenses += amount;
+      month.expenses += amount;
+    } else if (kind === 'income') {
+      income += amount;
+      month.income += amount;
+      if (isShort) shortIncome += amount;
+    } else if (kind === 'depreciation') {
+      depreciation += amount;
+      month.depreciation += amount;
+    }
+
+    const categoryTotal = totalByCategory.get(category);
+    if (categoryTotal) categoryTotal.amount += amount;
+    else if (category) totalByCategory.set(category, { category, amount });
   });
-  const { income, expenses, depreciation } = totals;
+
   const net = income - expenses - depreciation;
   return { income, expenses, depreciation, net, longIncome: income - shortIncome, shortIncome };
 };
 
-/** Returns `{ income, expenses, depreciation }` for each month, January first. */
-export const sumLinesByMonth = (lines) => {
-  const months = Array.from({ length: MONTHS_PER_YEAR }, createTotals);
-  lines.forEach((line) => addToTotals(months[getMonthNumber(line.date) - 1], line));
-  return months;
-};
-
 /** Returns `{ deductible, nonDeductible }`, each `[{ category, amount }]` with the largest first. */
-export const sumLinesByCategory = (lines) => {
-  const totalByCategory = new Map();
-  lines.forEach(({ category, amount }) => {
-    if (!category) return;
-    const total = totalByCategory.get(category);
-    if (total) total.amount += amount;
-    else totalByCategory.set(category, { category, amount });
-  });
+export const listCategoryTotals = ({ totalByCategory }) => {
   const totals = sortBy([...totalByCategory.values()], 'amount', 'category').reverse();
   return {
     deductible: totals.filter(({ category }) => isDeductibleCategory(category)),

@@ -3,23 +3,20 @@ import { sumAmounts } from '../money.js';
 import { computeHouseTax, computeTaxDue } from '../tax/houseTax.js';
 import { getRates } from '../tax/rates.js';
 import { getTaxSetting } from '../tax/taxSettings.js';
-import { sumLines, sumLinesByCategory, sumLinesByMonth } from './lineTotals.js';
+import { createBreakdown, listCategoryTotals, sumLines } from './lineTotals.js';
 import { groupYearLinesByHouse } from './yearLines.js';
 
 /** Returns the totals of one house's `lines` and the facts that explain its tax. */
-export const computeHouseReport = (books, { house, lines }, year) => {
-  const totals = sumLines(lines);
+export const computeHouseReport = (books, { house, lines }, year, breakdown) => {
+  const totals = sumLines(lines, breakdown);
   const taxSetting = getTaxSetting(house, year);
   const tax = computeHouseTax(totals, taxSetting, getRates(year));
-  return {
-    houseId: house.id,
-    ...totals,
-    ...taxSetting,
-    ...tax,
+  // Object.assign is several times faster than three spreads until the code is optimised.
+  return Object.assign({ houseId: house.id }, totals, taxSetting, tax, {
     depreciationMethod: usesDecliningBalance(house, year) ? 'decliningBalance' : 'straightLine',
     // The ceiling matters only where depreciation is deducted.
     exceededCeiling: tax.ordinary ? findExceededCeiling(books, house, year) : null,
-  };
+  });
 };
 
 /**
@@ -28,11 +25,10 @@ export const computeHouseReport = (books, { house, lines }, year) => {
  */
 export const computeYearReport = (books, { year, houseId, throughDay }) => {
   const groups = groupYearLinesByHouse(books, { year, houseId, throughDay });
-  const houses = groups.map((group) => computeHouseReport(books, group, year));
+  const breakdown = createBreakdown();
+  const houses = groups.map((group) => computeHouseReport(books, group, year, breakdown));
   const sumHouses = (key) => sumAmounts(houses, (house) => house[key]);
-  // concat copies thousands of lines many times faster than flatMap.
-  const lines = [].concat(...groups.map((group) => group.lines));
-  const categories = sumLinesByCategory(lines);
+  const categories = listCategoryTotals(breakdown);
   const taxable = sumHouses('taxable');
   const { taxRate } = books.profile;
 
@@ -45,7 +41,7 @@ export const computeYearReport = (books, { year, houseId, throughDay }) => {
     taxRate,
     taxDue: computeTaxDue(taxable, taxRate),
     areRatesConfirmed: getRates(year).isConfirmed,
-    months: sumLinesByMonth(lines),
+    months: breakdown.months,
     expensesByCategory: categories.deductible,
     nonDeductibleByCategory: categories.nonDeductible,
     houses,

@@ -40,11 +40,13 @@ const describeTaxFreeIncome = (income, use, { ownHomeLimit }) =>
 
 /** Returns (ordinaryResult + 85% of standardExcess) × the share, rounded once. */
 export const applyShare = ({ ordinaryResult = 0, standardExcess = 0 }, sharePercent) =>
-  scaleAmount(
-    ordinaryResult * 100 + standardExcess * STANDARD_METHOD_PERCENT,
-    sharePercent,
-    100 * 100,
-  );
+  sharePercent === 100 && standardExcess === 0
+    ? ordinaryResult
+    : scaleAmount(
+        ordinaryResult * 100 + standardExcess * STANDARD_METHOD_PERCENT,
+        sharePercent,
+        100 * 100,
+      );
 
 /**
  * Returns the owner's `taxable` amount and its parts for the whole house: `ordinary`, `standard`
