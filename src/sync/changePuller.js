@@ -10,11 +10,20 @@ const PAGE_SIZE = 1000;
 // visible behind the cursor. Each range is therefore read once more after this delay.
 export const VERIFICATION_DELAY_MS = 30_000;
 
-const subtractVerificationDelay = ({ updatedAt }) =>
-  getLaterCursor({ updatedAt: updatedAt - VERIFICATION_DELAY_MS * 1000, id: '' }, START_CURSOR);
+// Far more than the verification delay, because the device's clock can be wrong.
+const SETTLED_AGE_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the position up to which a first load that ended at `cursor` can have missed nothing. */
+const getSettledCursor = (cursor, clock) => {
+  if (cursor.updatedAt / 1000 < clock.now().getTime() - SETTLED_AGE_MS) return cursor;
+  return getLaterCursor(
+    { updatedAt: cursor.updatedAt - VERIFICATION_DELAY_MS * 1000, id: '' },
+    START_CURSOR,
+  );
+};
 
 /** Copies the server's changes into the cache. Every server document reaches the app this way. */
-export const createChangePuller = ({ database, cache, userId, signal, onChange }) => {
+export const createChangePuller = ({ database, clock, cache, userId, signal, onChange }) => {
   const queues = Object.fromEntries(
     SYNCED_COLLECTIONS.map((collection) => [collection, pLimit(1)]),
   );
@@ -35,7 +44,7 @@ export const createChangePuller = ({ database, cache, userId, signal, onChange }
 
       isLastPage = documents.length < PAGE_SIZE;
       const cursor = documents.length > 0 ? getCursor(documents.at(-1)) : startCursor;
-      const verifiedCursor = state.isLoaded ? cursorToVerify : subtractVerificationDelay(cursor);
+      const verifiedCursor = state.isLoaded ? cursorToVerify : getSettledCursor(cursor, clock);
       const hasChanged = await cache.append({
         collection,
         documents,

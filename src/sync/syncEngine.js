@@ -7,6 +7,7 @@ import { openDocumentCache } from './documentCache';
 import { createEntrySettler } from './entrySettler';
 import { isPending, openOutbox } from './outbox';
 import { createOutboxSender } from './outboxSender';
+import { createPublisher } from './publisher';
 import { startPullScheduler } from './pullScheduler';
 import { createRetryLoop } from './retryLoop';
 
@@ -19,7 +20,7 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
   const { cacheStorage, outboxStorage, files } = createDeviceData(adapters, userId);
   const errorsByLoop = { pull: null, send: null, upload: null };
 
-  const publish = (changedCollections) => {
+  const { schedulePublish, publishNow } = createPublisher((changedCollections) => {
     if (signal.aborted) return;
     const entries = outbox.getEntries();
     const error = Object.values(errorsByLoop).find(Boolean);
@@ -35,12 +36,12 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
         errorCode: error ? (error.code ?? 'unknown') : null,
       },
     });
-  };
+  });
 
   const reportErrorOf = (loopName) => (error) => {
     if (errorsByLoop[loopName] === error) return;
     errorsByLoop[loopName] = error;
-    publish([]);
+    publishNow();
   };
 
   const triggerSending = () => {
@@ -49,12 +50,12 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
   };
 
   const handleOutboxChange = (collections) => {
-    publish(collections);
+    schedulePublish(collections);
     triggerSending();
   };
 
   const handleCacheChange = (collections) => {
-    publish(collections);
+    schedulePublish(collections);
     if (collections.includes('accounts') || collections.includes('attachments'))
       files.prune(cache).catch(console.warn);
   };
@@ -65,6 +66,7 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
   ]);
   const puller = createChangePuller({
     database,
+    clock,
     cache,
     userId,
     signal,
@@ -104,7 +106,8 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
       signal,
       onSettled: reportErrorOf('pull'),
     });
-    publish(SYNCED_COLLECTIONS);
+    schedulePublish(SYNCED_COLLECTIONS);
+    publishNow();
     triggerSending();
   };
 
@@ -114,10 +117,11 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     start,
     /** Returns the record or tombstone with `{ collection, id }`, synced or queued, if any. */
     getRecord: (reference) => createBooksView(cache, outbox.getEntries()).getRecord(reference),
-    commit,
-    discardEntries: settler.discardEntries,
+    commit: (changes) => commit(changes).then(publishNow),
+    discardEntries: (entries) => settler.discardEntries(entries).then(publishNow),
     /** Resolves once the books show the server's current state of `collections`. */
-    refresh: (collections = SYNCED_COLLECTIONS) => Promise.all(collections.map(puller.pull)),
+    refresh: (collections = SYNCED_COLLECTIONS) =>
+      Promise.all(collections.map(puller.pull)).then(publishNow),
     /** Skips the backoff delay, for use when the connection returns. */
     retryNow: () => {
       Object.keys(errorsByLoop).forEach((loopName) => reportErrorOf(loopName)(null));
