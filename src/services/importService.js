@@ -7,7 +7,7 @@ import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
 import { selectBooks } from '../store/booksSelectors';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 
-const VALIDATION_CHUNK_SIZE = 2000;
+const VALIDATION_CHUNK_SIZE = 5000;
 const RENDER_DELAY_MS = 10;
 
 const loadReader = () =>
@@ -20,6 +20,9 @@ const reportProgress = (onProgress, progress) => {
   onProgress(progress);
   return new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
 };
+
+// In a smaller import, a step ends before its name can be read.
+const isLongImport = (rows) => rows.length > VALIDATION_CHUNK_SIZE;
 
 /** `onProgress` receives `{ step, fraction }`. */
 export const createImportService = ({ adapters: { filePicker }, store, sync, records }) => ({
@@ -45,7 +48,9 @@ export const createImportService = ({ adapters: { filePicker }, store, sync, rec
 
   /** Resolves to one proposal per row of `file`. */
   matchRows: async (file, onProgress) => {
-    await reportProgress(onProgress, { step: 'matching', fraction: 0.5 });
+    if (isLongImport(file.rows)) {
+      await reportProgress(onProgress, { step: 'matching', fraction: 0.5 });
+    }
     return buildProposals(file, selectBooks(store.getState()));
   },
 
@@ -61,7 +66,9 @@ export const createImportService = ({ adapters: { filePicker }, store, sync, rec
       if (invalidRows.length > 0) throw new AppError('importRowInvalid', invalidRows[0]);
       allChanges.push(...changes);
     }
-    await reportProgress(onProgress, { step: 'saving', fraction: 0.5 });
+    if (isLongImport(proposals)) {
+      await reportProgress(onProgress, { step: 'saving', fraction: 0.5 });
+    }
     await sync.commit(addWriteOffReductions(selectBooks(store.getState()), allChanges));
     return importId;
   },

@@ -9,7 +9,7 @@ export const FORMAT_1_BACKUP_PATH = 'test/fixtures/backups/format-1.zip';
 
 export const BACKUP_CREATED_AT = '2027-01-08T12:00:00.000Z';
 
-export const PATH_LABELS = {
+const PATH_LABELS = {
   expense: 'Expenses',
   depreciation: 'Depreciation',
   contract: 'Contracts',

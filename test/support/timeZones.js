@@ -1,10 +1,5 @@
 // Santiago changes to daylight saving time at midnight, so one day a year has no 00:00.
-export const TIME_ZONES = [
-  'Europe/Oslo',
-  'Pacific/Kiritimati',
-  'Pacific/Pago_Pago',
-  'America/Santiago',
-];
+const TIME_ZONES = ['Europe/Oslo', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'America/Santiago'];
 
 /** Runs a suite once per time zone. The test file must use timeZoneEnvironment.cjs. */
 export const describeInTimeZones = (name, defineTests) =>

@@ -2,7 +2,7 @@ import chardet from 'chardet';
 // Version 1 needs a UTF-16 TextDecoder at import, which Expo lacks.
 import iconv from 'iconv-lite';
 
-const SAMPLE_BYTES = 4096;
+const SAMPLE_BYTES = 1024;
 const MIN_CONFIDENCE = 25;
 
 // chardet needs seconds for a large file, and ASCII bytes tell it nothing.

@@ -1,5 +1,3 @@
-import { Assets as NAVIGATION_IMAGES } from '@react-navigation/elements';
-
 // assets/serviceWorker.js reads the same cache.
 const CACHE_NAME = 'leiebok-app';
 
@@ -13,9 +11,8 @@ export const appFiles = {
     if ((await cachedPage?.text()) === (await currentPage.text())) return;
 
     const scriptUrls = [...document.querySelectorAll('script[src][defer]')].map(({ src }) => src);
-    const imageUrls = NAVIGATION_IMAGES.map(({ uri }) => uri);
     await caches.delete(CACHE_NAME);
     const cache = await caches.open(CACHE_NAME);
-    await cache.addAll(['/', '/icons.woff2', ...scriptUrls, ...imageUrls]);
+    await cache.addAll(['/', '/icons.woff2', ...scriptUrls]);
   },
 };

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -32,7 +31,6 @@ const SignInLayout = ({ form, title, children }) => {
 
   return (
     <SafeAreaView edges={['top']} style={styles.page}>
-      <StatusBar style="light" />
       <FormScreen form={form} band={band}>
         <Card style={styles.card}>
           <AppText role="heading" aria-level={2} variant="section">

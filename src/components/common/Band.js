@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/themedStyles';
 import { COLUMN, SPACING } from '../../theme/tokens';
+import BandStatusBar from './BandStatusBar';
 
 const OVERLAP = 64;
 // iOS shows the area above the content when the user pulls it down.
@@ -12,6 +13,7 @@ const Band = ({ children }) => {
   const styles = useStyles();
   return (
     <View style={styles.band}>
+      <BandStatusBar />
       <View style={styles.content}>{children}</View>
     </View>
   );

@@ -5,7 +5,16 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import ScreenFrame from './ScreenFrame';
 
 /** A screen that is one virtualised list. Items are keyed by `id` unless `getKey` is given. */
-const ListScreen = ({ items, renderItem, getKey, header, emptyState, footer, floatingAction }) => (
+const ListScreen = ({
+  items,
+  renderItem,
+  getKey,
+  header,
+  emptyState,
+  footer,
+  floatingAction,
+  visibleRowCount = 8,
+}) => (
   <ScreenFrame footer={footer} floatingAction={floatingAction}>
     <FlatList
       data={items}
@@ -16,6 +25,7 @@ const ListScreen = ({ items, renderItem, getKey, header, emptyState, footer, flo
       ListEmptyComponent={emptyState}
       contentContainerStyle={[styles.content, floatingAction && styles.clearance]}
       keyboardShouldPersistTaps="handled"
+      initialNumToRender={visibleRowCount}
       windowSize={5}
     />
   </ScreenFrame>

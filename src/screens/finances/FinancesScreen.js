@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -36,6 +37,8 @@ const FinancesScreen = ({ navigation, route }) => {
     houseId,
     throughDay: isCurrentYear ? today : undefined,
   });
+  // The first render leaves out what lies below the fold, so that the tab opens at once.
+  const showsDetails = useDeferredValue(true, false);
   const openLines = (filters) => navigation.navigate('ReportLines', { year, houseId, ...filters });
 
   if (houseOptions.length === 0) {
@@ -81,6 +84,16 @@ const FinancesScreen = ({ navigation, route }) => {
         <>
           <SectionTitle title={t('finances.chartTitle')} />
           <MonthlyChart months={report.months} />
+        </>
+      ) : (
+        <EmptyState
+          icon="bar-chart-outline"
+          title={t('finances.emptyTitle', { year })}
+          message={t('finances.emptyMessage')}
+        />
+      )}
+      {hasFigures(report) && showsDetails && (
+        <>
           <SectionTitle title={t('explanation.title')} />
           <TaxExplanation year={year} report={report} />
           <CategoryList
@@ -91,12 +104,6 @@ const FinancesScreen = ({ navigation, route }) => {
           <SectionTitle title={t('finances.byMonth')} />
           <MonthList year={year} months={report.months} onOpenLines={openLines} />
         </>
-      ) : (
-        <EmptyState
-          icon="bar-chart-outline"
-          title={t('finances.emptyTitle', { year })}
-          message={t('finances.emptyMessage')}
-        />
       )}
       <CategoryList
         title={t('finances.notDeducted')}

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -21,7 +19,6 @@ import { RAISED } from '../../theme/tokens';
 
 const HousesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const houses = useSelector(selectHouses);
   const [firstName] = useSelector(selectProfile).name.split(' ');
   const isAtLimit = houses.length >= MAX_HOUSES;
@@ -33,7 +30,6 @@ const HousesScreen = ({ navigation }) => {
 
   const band = (
     <Band>
-      {isFocused && <StatusBar style="light" />}
       <AppText variant="title" color="onBand" numberOfLines={1}>
         {t('houses.greeting', { name: firstName })}
       </AppText>

@@ -74,6 +74,7 @@ const PreviewStep = ({ flow }) => {
     <>
       <ListScreen
         items={matches}
+        visibleRowCount={3}
         getKey={({ line }) => String(line)}
         renderItem={(proposal) => (
           <ProposalRow proposal={proposal} onChange={changeRows} onEdit={setEditedLines} />
