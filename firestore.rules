@@ -419,7 +419,12 @@ service cloud.firestore {
 
     match /payments/{id} {
       function isValidPayment(data) {
-        return changesOnly(['houseId', 'contractId', 'date', 'kind', 'amount', 'importId', 'importKey'])
+        return changesOnly([
+            'houseId', 'contractId', 'date', 'kind', 'amount', 'recoveredWriteOffs', 'importId',
+            'importKey'
+          ])
+          && data.get('recoveredWriteOffs', []) is list
+          && data.get('recoveredWriteOffs', []).size() <= 120
           && hasValidContractId(data)
           && isDay(data.date)
           && data.kind in ['payment', 'from_deposit', 'write_off']

@@ -50,6 +50,10 @@ export const tenancyChangeSchema = z.discriminatedUnion('kind', [
 export const paymentSchema = tenancyRecordSchema.extend({
   kind: createEnumField(PAYMENT_KINDS),
   amount: amountField,
+  recoveredWriteOffs: z
+    .array(z.object({ date: dayField, amount: amountField }))
+    .max(120)
+    .optional(),
   ...importFields,
 });
 

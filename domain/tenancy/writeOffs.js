@@ -1,6 +1,8 @@
 // A stored write-off is always deducted. So the commit that pays its rent, or removes that rent from
-// the tenancy, also reduces the write-off.
+// the tenancy, also reduces the write-off. A payment records what it recovered, so that editing or
+// deleting the payment restores the write-off.
 import { addDays, getLastDayOfMonth } from '../days.js';
+import { deriveId } from '../ids.js';
 import { sortBy } from '../sortBy.js';
 import { computeLedger, listPayments } from './ledger.js';
 import { getEffectiveEndDate } from './terms.js';
@@ -30,17 +32,14 @@ export const computeExcessWriteOff = (contract, books) => {
   return Math.min(credit, writtenOff);
 };
 
+/** Returns `[{ writeOff, amount }]`, the newest write-off first. */
 const listReductions = (contract, books) => {
   let excess = computeExcessWriteOff(contract, books);
   const writeOffs = sortBy(listPayments(contract, books.payments, 'write_off'), 'date', 'id');
   const reductions = [];
   while (excess > 0) {
     const writeOff = writeOffs.pop();
-    reductions.push(
-      writeOff.amount > excess
-        ? { collection: 'payments', record: { ...writeOff, amount: writeOff.amount - excess } }
-        : { collection: 'payments', record: writeOff, isDelete: true },
-    );
+    reductions.push({ writeOff, amount: Math.min(writeOff.amount, excess) });
     excess -= writeOff.amount;
   }
   return reductions;
@@ -55,20 +54,73 @@ const listRecordsAfterChanges = (books, collection, changes) => {
   return [...recordById.values()];
 };
 
-/**
- * Returns `changes`, each `{ collection, record, isDelete? }`, with the changes that remove any
- * excess write-off that they would leave in `books`. The newest write-off is reduced first.
- */
-export const addWriteOffReductions = (books, changes) => {
+const listRestorations = (books, changes) => {
+  const changedIds = new Set(changes.map(({ record }) => record.id));
+  return books.payments
+    .filter(({ id }) => changedIds.has(id))
+    .flatMap(({ id, revision, houseId, contractId, recoveredWriteOffs = [] }) =>
+      recoveredWriteOffs.map((recovered, index) => ({
+        collection: 'payments',
+        record: {
+          ...recovered,
+          id: deriveId('writeOff', id, revision, index),
+          houseId,
+          contractId,
+          kind: 'write_off',
+        },
+      })),
+    );
+};
+
+const listReductionsAfterChanges = (books, changes) => {
   const changedBooks = {
     tenancyChanges: listRecordsAfterChanges(books, 'tenancyChanges', changes),
     payments: listRecordsAfterChanges(books, 'payments', changes),
   };
   const changedIds = new Set(changes.map(({ record }) => record.contractId ?? record.id));
-  const reductions = listRecordsAfterChanges(books, 'contracts', changes)
-    .filter(({ id }) => changedIds.has(id))
-    // A draft whose paper signing was undone keeps its write-offs for when it is signed again.
-    .flatMap((contract) => listReductions({ ...contract, status: 'signed' }, changedBooks));
-  const reducedIds = new Set(reductions.map(({ record }) => record.id));
-  return [...changes.filter(({ record }) => !reducedIds.has(record.id)), ...reductions];
+  return (
+    listRecordsAfterChanges(books, 'contracts', changes)
+      .filter(({ id }) => changedIds.has(id))
+      // A draft whose paper signing was undone keeps its write-offs for when it is signed again.
+      .flatMap((contract) => listReductions({ ...contract, status: 'signed' }, changedBooks))
+  );
+};
+
+const isSavedPayment = ({ collection, record, isDelete }) =>
+  collection === 'payments' && !isDelete && record.kind !== 'write_off';
+
+/** Records each contract's reductions on the last of its payments in `changes`. */
+const recordRecoveries = (changes, reductions) => {
+  const lastPaymentByContractId = new Map(
+    changes.filter(isSavedPayment).map(({ record }) => [record.contractId, record]),
+  );
+  return changes.map((change) => {
+    if (change.collection !== 'payments') return change;
+    const recovered = reductions
+      .filter(({ writeOff }) => lastPaymentByContractId.get(writeOff.contractId) === change.record)
+      .map(({ writeOff, amount }) => ({ date: writeOff.date, amount }));
+    const recoveredWriteOffs = recovered.length > 0 ? recovered : undefined;
+    return { ...change, record: { ...change.record, recoveredWriteOffs } };
+  });
+};
+
+/**
+ * Returns `changes`, each `{ collection, record, isDelete? }`, with the changes that keep the
+ * write-offs in `books` equal to the rent that is still lost.
+ */
+export const addWriteOffAdjustments = (books, changes) => {
+  const restoredChanges = [...changes, ...listRestorations(books, changes)];
+  const reductions = listReductionsAfterChanges(books, restoredChanges);
+  const reducedIds = new Set(reductions.map(({ writeOff }) => writeOff.id));
+  const reductionChanges = reductions
+    .map(({ writeOff, amount }) => ({
+      collection: 'payments',
+      record: { ...writeOff, amount: writeOff.amount - amount },
+      isDelete: amount === writeOff.amount,
+    }))
+    .filter(
+      ({ record, isDelete }) => !isDelete || books.payments.some(({ id }) => id === record.id),
+    );
+  const otherChanges = restoredChanges.filter(({ record }) => !reducedIds.has(record.id));
+  return recordRecoveries([...otherChanges, ...reductionChanges], reductions);
 };

@@ -1,6 +1,6 @@
 import { createLease } from '../../domain/documents/lease/createLease';
 import { listChangesBeforeStart } from '../../domain/tenancy/draftChanges';
-import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
+import { addWriteOffAdjustments } from '../../domain/tenancy/writeOffs';
 import {
   selectAttachmentsOf,
   selectBooks,
@@ -74,7 +74,7 @@ export const createContractService = ({ store, sync, server, records, attachment
           listChangesBeforeStart(draft, books.tenancyChanges),
         ),
       ];
-      await sync.commit(addWriteOffReductions(books, changes));
+      await sync.commit(addWriteOffAdjustments(books, changes));
     },
 
     /** Copies the terms and the photos. Returns the id of the new draft. */

@@ -3,7 +3,7 @@ import { buildProposals } from '../../domain/import/buildProposals';
 import { createImportChanges } from '../../domain/import/createImportChanges';
 import { groupImportRecords } from '../../domain/import/listImports';
 import { assertFileSize } from '../../domain/import/reader/limits';
-import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
+import { addWriteOffAdjustments } from '../../domain/tenancy/writeOffs';
 import { selectBooks } from '../store/booksSelectors';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 
@@ -69,14 +69,15 @@ export const createImportService = ({ adapters: { filePicker }, store, sync, rec
     if (isLongImport(proposals)) {
       await reportProgress(onProgress, { step: 'saving', fraction: 0.5 });
     }
-    await sync.commit(addWriteOffReductions(selectBooks(store.getState()), allChanges));
+    await sync.commit(addWriteOffAdjustments(selectBooks(store.getState()), allChanges));
     return importId;
   },
 
-  undoImport: (importId) =>
-    sync.commit(
-      groupImportRecords(selectBooks(store.getState()), importId).flatMap((group) =>
-        records.createDeleteChanges(group.collection, group.records),
-      ),
-    ),
+  undoImport: (importId) => {
+    const books = selectBooks(store.getState());
+    const deletions = groupImportRecords(books, importId).flatMap((group) =>
+      records.createDeleteChanges(group.collection, group.records),
+    );
+    return sync.commit(addWriteOffAdjustments(books, deletions));
+  },
 });

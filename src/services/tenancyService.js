@@ -2,7 +2,7 @@ import { deriveId } from '../../domain/ids';
 import { listPayments } from '../../domain/tenancy/ledger';
 import { computeSettlement } from '../../domain/tenancy/settlement';
 import { getNextCreatedAt, listChanges } from '../../domain/tenancy/terms';
-import { addWriteOffReductions } from '../../domain/tenancy/writeOffs';
+import { addWriteOffAdjustments } from '../../domain/tenancy/writeOffs';
 import { selectBooks } from '../store/booksSelectors';
 
 const linkToContract = (contract, fields) => ({
@@ -14,7 +14,7 @@ const linkToContract = (contract, fields) => ({
 export const createTenancyService = ({ adapters: { sharing }, store, sync, records }) => {
   const getBooks = () => selectBooks(store.getState());
 
-  const commitChanges = (changes) => sync.commit(addWriteOffReductions(getBooks(), changes));
+  const commitChanges = (changes) => sync.commit(addWriteOffAdjustments(getBooks(), changes));
 
   /**
    * Two devices that record the same fact offline derive the same id, so the server keeps one
@@ -80,7 +80,7 @@ export const createTenancyService = ({ adapters: { sharing }, store, sync, recor
       return payments.map(({ id }) => id);
     },
 
-    deletePayments: (payments) => sync.commit(records.createDeleteChanges('payments', payments)),
+    deletePayments: (payments) => commitChanges(records.createDeleteChanges('payments', payments)),
 
     /** Replaces any earlier settlement and its payment. Returns the settlement's id. */
     settleDeposit: async (contract, fields) => {

@@ -235,7 +235,7 @@ test('Undo warns of attached receipts and deletes them', async ({ app, signInWit
   await expectStoredValues(landlord, 'attachments', 'name').toEqual([]);
 });
 
-test('imported rent that was written off deletes the write-off', async ({
+test('imported rent that was written off replaces the write-off until the import is undone', async ({
   app,
   signInWithBooks,
 }) => {
@@ -257,4 +257,8 @@ test('imported rent that was written off deletes the write-off', async ({
   await saveImport(app, 'Import 4 rows');
 
   await expectStoredValues(landlord, 'payments', 'kind').toEqual(['payment']);
+
+  await app.tapButton('Undo import');
+  await app.answerDialog('Undo import');
+  await expectStoredValues(landlord, 'payments', 'kind').toEqual(['write_off']);
 });

@@ -41,6 +41,7 @@ const INSTANT = {
   denied: ['2026-03-01'],
 };
 const ACCOUNT_NUMBER = { allowed: ['12345678903'], denied: ['1234567890', 12345678903] };
+const RECOVERY = { date: '2026-03-01', amount: 1 };
 const PRICE_INDEX = { allowed: [1000, 1, 102.4], denied: [1000.1, 0.9, NaN, '100'] };
 const DAY = {
   allowed: [`${MIN_YEAR}-01-01`, `${MAX_YEAR}-12-30`],
@@ -189,6 +190,10 @@ export const FIELD_CASES = {
     contractId: ID,
     date: DAY,
     kind: defineEnum(PAYMENT_KINDS),
+    recoveredWriteOffs: makeOptional({
+      allowed: [Array(120).fill(RECOVERY)],
+      denied: [Array(121).fill(RECOVERY), RECOVERY],
+    }),
     amount: AMOUNT,
     ...IMPORT_FIELDS,
   },

@@ -69,6 +69,7 @@ const PaymentFormScreen = ({ route: { params } }) => {
           name={formatMoney(payment.amount)}
           message={t('payments.deleteMessage')}
           label={t('payments.delete')}
+          onDelete={() => tenancies.deletePayments([payment])}
           form={form}
         />
       )}

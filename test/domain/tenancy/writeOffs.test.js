@@ -1,4 +1,4 @@
-import { addWriteOffReductions } from '../../../domain/tenancy/writeOffs.js';
+import { addWriteOffAdjustments } from '../../../domain/tenancy/writeOffs.js';
 import { buildBooks, buildContract, buildEndChange, buildPayment } from '../../support/books.js';
 
 const contract = buildContract({ endDate: '2026-06-30' });
@@ -11,7 +11,7 @@ const books = buildBooks({
 });
 
 const listReductions = (collection, record) =>
-  addWriteOffReductions(books, [{ collection, record }])
+  addWriteOffAdjustments(books, [{ collection, record }])
     .slice(1)
     .map(({ record: { date, amount }, isDelete }) => [date, isDelete ? 'deleted' : amount]);
 
@@ -62,4 +62,40 @@ test('a lower rent on a draft whose signing was undone reduces the write-off', (
 
 test("another tenant's payment reduces nothing", () => {
   expect(listReductions('payments', buildPayment(buildContract()))).toEqual([]);
+});
+
+describe('a payment that has recovered both write-offs', () => {
+  const recoveredWriteOffs = [
+    { date: '2026-03-05', amount: 10_000_00 },
+    { date: '2026-02-05', amount: 10_000_00 },
+  ];
+  const payment = buildPayment(contract, { date: '2026-03-10', amount: 20_000_00 });
+  const storedPayment = { ...payment, recoveredWriteOffs };
+
+  const listRestoredWriteOffs = (change) =>
+    addWriteOffAdjustments({ ...books, payments: [januaryPayment, storedPayment] }, [
+      { collection: 'payments', ...change },
+    ])
+      .slice(1)
+      .map(({ record: { kind, date, amount } }) => [kind, date, amount]);
+
+  test('records them', () => {
+    const [{ record }] = addWriteOffAdjustments(books, [
+      { collection: 'payments', record: payment },
+    ]);
+    expect(record.recoveredWriteOffs).toEqual(recoveredWriteOffs);
+  });
+
+  test('restores them when it is deleted', () => {
+    expect(listRestoredWriteOffs({ record: storedPayment, isDelete: true })).toEqual([
+      ['write_off', '2026-03-05', 10_000_00],
+      ['write_off', '2026-02-05', 10_000_00],
+    ]);
+  });
+
+  test('restores the difference when its amount is corrected', () => {
+    expect(listRestoredWriteOffs({ record: { ...storedPayment, amount: 12_000_00 } })).toEqual([
+      ['write_off', '2026-02-05', 8_000_00],
+    ]);
+  });
 });
