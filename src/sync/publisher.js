@@ -6,10 +6,10 @@ export const createPublisher = (publish) => {
   const changedCollections = new Set();
   let timer = null;
 
-  const publishNow = () => {
+  const publishNow = (newCollections = []) => {
     clearTimeout(timer);
     timer = null;
-    const collections = [...changedCollections];
+    const collections = [...new Set([...changedCollections, ...newCollections])];
     changedCollections.clear();
     publish(collections);
   };

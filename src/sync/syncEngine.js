@@ -50,12 +50,14 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
   };
 
   const handleOutboxChange = (collections) => {
-    schedulePublish(collections);
+    publishNow(collections);
     triggerSending();
   };
 
   const handleCacheChange = (collections) => {
-    schedulePublish(collections);
+    // A pull that confirms entries is followed at once by their removal from the outbox.
+    if (outbox.getEntries().some(isPending)) schedulePublish(collections);
+    else publishNow(collections);
     if (collections.includes('accounts') || collections.includes('attachments'))
       files.prune(cache).catch(console.warn);
   };
@@ -106,8 +108,7 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
       signal,
       onSettled: reportErrorOf('pull'),
     });
-    schedulePublish(SYNCED_COLLECTIONS);
-    publishNow();
+    publishNow(SYNCED_COLLECTIONS);
     triggerSending();
   };
 
@@ -117,11 +118,11 @@ export const openSyncEngine = async ({ adapters, userId, signal, onUpdate, onUpl
     start,
     /** Returns the record or tombstone with `{ collection, id }`, synced or queued, if any. */
     getRecord: (reference) => createBooksView(cache, outbox.getEntries()).getRecord(reference),
-    commit: (changes) => commit(changes).then(publishNow),
-    discardEntries: (entries) => settler.discardEntries(entries).then(publishNow),
+    commit,
+    discardEntries: settler.discardEntries,
     /** Resolves once the books show the server's current state of `collections`. */
     refresh: (collections = SYNCED_COLLECTIONS) =>
-      Promise.all(collections.map(puller.pull)).then(publishNow),
+      Promise.all(collections.map(puller.pull)).then(() => publishNow()),
     /** Skips the backoff delay, for use when the connection returns. */
     retryNow: () => {
       Object.keys(errorsByLoop).forEach((loopName) => reportErrorOf(loopName)(null));
