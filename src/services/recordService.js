@@ -1,6 +1,6 @@
 import { createFileKey } from '../../domain/files';
 import { COLLECTION_BY_OWNER_TYPE } from '../../domain/schemas/attachment';
-import { selectAttachmentsOf, selectRecord } from '../store/booksSelectors';
+import { selectAttachmentsOf } from '../store/booksSelectors';
 
 const getOwnerType = (collection) =>
   Object.keys(COLLECTION_BY_OWNER_TYPE).find(
@@ -42,12 +42,12 @@ export const createRecordService = ({
   ];
 
   /** Returns the changes that save `record` and copies of `sourceAttachments` under new ids. */
-  const createCopyChanges = async (collection, record, sourceAttachments) => {
+  const createCopyChanges = async (collection, record, sourceAttachments, copyId = createId()) => {
     const added = [];
     for (const source of sourceAttachments) {
       added.push({ ...source, id: createId(), bytes: await attachments.getBytes(source) });
     }
-    return createSaveChanges(collection, { ...record, id: createId() }, { added });
+    return createSaveChanges(collection, { ...record, id: copyId }, { added });
   };
 
   /** Returns the changes that delete `records`. The sync engine then deletes their attachments. */
@@ -78,8 +78,10 @@ export const createRecordService = ({
     createDeleteChanges,
 
     saveRecord: async (collection, record, attachmentEdits) => {
-      const storedRecord = selectRecord(store.getState(), collection, record.id);
-      const isMove = storedRecord && storedRecord.houseId !== record.houseId;
+      // Unlike the books, the engine still has a record whose house was deleted during the edit.
+      const storedRecord = sync.getEngine().getRecord({ collection, id: record.id });
+      const isMove =
+        storedRecord && !storedRecord.deleted && storedRecord.houseId !== record.houseId;
       const changes = isMove
         ? await createMoveChanges(collection, record, storedRecord, attachmentEdits)
         : await createSaveChanges(collection, record, attachmentEdits);

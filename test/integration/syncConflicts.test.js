@@ -167,3 +167,28 @@ test('a house that another device deletes takes its records and files off this o
   expect(phone.books).toMatchObject({ houses: [{ name: 'Hytta' }], expenses: [], attachments: [] });
   expect([...phone.adapters.keyValueStore.values.values()].join()).not.toContain(expense.supplier);
 });
+
+test('an open form whose house another device deletes saves to another house', async () => {
+  const houseId = landlord.books.houses[1].id;
+  await laptop.services.houses.deleteHouse(landlord.houseId);
+  await waitUntil(() => phone.books.houses.length === 1);
+  await phone.services.records.saveRecord('expenses', { ...expense, houseId });
+  await phone.waitUntilSynced();
+
+  expect(phone.syncStatus.failedEntries).toEqual([]);
+  expect(await listRecords(landlord, 'expenses')).toMatchObject([{ houseId, amount: 100_00 }]);
+});
+
+test('a moved entry does not bring back a queued receipt that was removed', async () => {
+  const [entry] = await createConflict(
+    async () => {
+      await saveAmount(phone, 200_00, [buildDraft()]);
+      await phone.services.records.deleteRecord('attachments', phone.books.attachments[0]);
+    },
+    () => deleteExpense(laptop),
+  );
+  await phone.services.failedEntries.moveEntry(entry, landlord.houseId);
+  await phone.waitUntilSynced();
+
+  expect(await listRecords(landlord, 'attachments')).toEqual([]);
+});

@@ -13,19 +13,6 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Row from '../common/Row';
 
-// After these, the record cannot be written under its old id.
-const FINAL_FAILURE_CODES = ['houseDeleted', 'deletedElsewhere', 'corrupt'];
-
-// These belong to a house directly, and to no other record.
-const MOVABLE_COLLECTIONS = [
-  'contracts',
-  'shortTermRentals',
-  'expenses',
-  'recurringRules',
-  'depreciationItems',
-  'otherIncomes',
-];
-
 const summarizeRecord = ({ template, ...fields } = {}) => {
   const record = { ...fields, ...template };
   return {
@@ -55,12 +42,8 @@ const FailedEntryCard = ({ entry }) => {
       .join(' · ');
   const details = formatSummary({ ...ownSummary, name: isDelete && t('sync.deletion') });
   const otherDetails = isConflict && formatSummary(summarizeRecord(storedRecord));
-  const canRetry = !FINAL_FAILURE_CODES.includes(entry.failureCode);
-  const canMove =
-    !canRetry &&
-    !isDelete &&
-    MOVABLE_COLLECTIONS.includes(entry.collection) &&
-    houseOptions.length > 0;
+  const canRetry = failedEntries.canRetryEntry(entry);
+  const canMove = failedEntries.canMoveEntry(entry) && houseOptions.length > 0;
 
   const retry = useAction(() => failedEntries.retryEntry(entry));
   const share = useAction(() => attachments.shareAttachment(entry.fields));

@@ -21,7 +21,7 @@ import { showToast } from '../../utils/toast';
 
 const RecurringRuleFormScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { records, recurring } = useServices();
+  const { recurring } = useServices();
   const { choose } = useDialog();
   const getNextDueText = useNextDueText();
   const { expenses } = useBooks();
@@ -30,7 +30,7 @@ const RecurringRuleFormScreen = ({ route }) => {
   const form = useEditorForm({
     schema: recurringRuleSchema,
     defaultValues: { endDate: '', ...rule },
-    onSave: (fields) => records.saveRecord('recurringRules', { ...fields, id: rule.id }),
+    onSave: (fields) => recurring.updateRule({ ...fields, id: rule.id }),
   });
   const editedRule = recurringRuleSchema.safeParse(useWatch({ control: form.control })).data;
   const nextDueText =
