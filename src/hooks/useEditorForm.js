@@ -15,6 +15,7 @@ import { useDiscardWarning } from './useDiscardWarning';
 export const useEditorForm = ({
   schema,
   defaultValues,
+  isStoredRecord,
   onSave,
   hasOtherChanges = false,
   successMessage,
@@ -33,6 +34,7 @@ export const useEditorForm = ({
   const form = useAppForm({
     schema,
     defaultValues,
+    isStoredRecord,
     onSubmit: async (...saveArguments) => {
       // The button can still be tapped while the screen slides away.
       if (isClosingRef.current) return;

@@ -34,6 +34,7 @@ const DepreciationFormScreen = ({ route }) => {
   const form = useEditorForm({
     schema: depreciationItemSchema,
     defaultValues: { houseId, name: '', cost: '', purchaseDate: today, lifetimeYears: '', ...item },
+    isStoredRecord: Boolean(item),
     hasOtherChanges: attachmentEditor.hasChanges,
     onSave: async (fields) =>
       records.saveRecord('depreciationItems', { ...fields, id }, await attachmentEditor.getEdits()),

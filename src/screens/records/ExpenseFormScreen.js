@@ -40,6 +40,7 @@ const ExpenseFormScreen = ({ navigation, route }) => {
   const form = useEditorForm({
     schema: expenseFormSchema,
     defaultValues: getExpenseFormValues(expense, { houseId: houseId ?? onlyHouseId, today }),
+    isStoredRecord: Boolean(expense),
     hasOtherChanges: attachmentEditor.hasChanges,
     onSave: async (fields) => {
       const attachmentEdits = await attachmentEditor.getEdits();

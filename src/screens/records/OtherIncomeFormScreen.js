@@ -21,6 +21,7 @@ const OtherIncomeFormScreen = ({ route: { params } }) => {
   const form = useEditorForm({
     schema: otherIncomeSchema,
     defaultValues: { houseId: params.houseId, amount: '', text: '', date: today, ...otherIncome },
+    isStoredRecord: Boolean(otherIncome),
     onSave: (fields) => records.saveRecord('otherIncomes', { ...fields, id }),
   });
 

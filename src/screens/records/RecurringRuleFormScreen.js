@@ -30,6 +30,7 @@ const RecurringRuleFormScreen = ({ route }) => {
   const form = useEditorForm({
     schema: recurringRuleSchema,
     defaultValues: { endDate: '', ...rule },
+    isStoredRecord: true,
     onSave: (fields) => recurring.updateRule({ ...fields, id: rule.id }),
   });
   const editedRule = recurringRuleSchema.safeParse(useWatch({ control: form.control })).data;

@@ -25,6 +25,7 @@ const StayFormScreen = ({ route }) => {
   const form = useEditorForm({
     schema: stayFormSchema,
     defaultValues: getStayFormValues(stay, route.params.houseId),
+    isStoredRecord: Boolean(stay),
     onSave: (fields) => records.saveRecord('shortTermRentals', { ...fields, id }),
   });
   const values = useWatch({ control: form.control });
