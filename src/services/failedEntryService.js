@@ -1,3 +1,4 @@
+import { deriveId } from '../../domain/ids';
 import { deriveInstanceId } from '../../domain/recurring';
 import { listUploadsOf } from '../sync/attachmentEntries';
 
@@ -17,6 +18,9 @@ const MOVABLE_COLLECTIONS = [
 const isRule = (entry) => entry.collection === 'recurringRules';
 
 const getRuleId = (entry) => (isRule(entry) ? entry.id : entry.fields.recurringRuleId);
+
+// A move that is repeated after a crash then writes the same record again.
+const deriveCopyId = (entry) => deriveId('move', entry.operationId);
 
 const canRetryEntry = (entry) => !FINAL_FAILURE_CODES.includes(entry.failureCode);
 
@@ -50,7 +54,7 @@ export const createFailedEntryService = ({ sync, records }) => {
 
   // The instances get the ids that the generator derives from the new rule, so it skips them.
   const moveRuleWithInstances = async (ruleEntry, houseId) => {
-    const ruleId = records.createId();
+    const ruleId = deriveCopyId(ruleEntry);
     const instanceEntries = listEntries()
       .filter(canMoveEntry)
       .filter((entry) => entry.fields.recurringRuleId === ruleEntry.id);
@@ -88,7 +92,7 @@ export const createFailedEntryService = ({ sync, records }) => {
         .filter(canMoveEntry)
         .find((other) => isRule(other) && other.id === getRuleId(entry));
       if (ruleEntry) return moveRuleWithInstances(ruleEntry, houseId);
-      await sync.commit(await createCopyChanges(entry, { houseId }));
+      await sync.commit(await createCopyChanges(entry, { houseId }, deriveCopyId(entry)));
       await discardEntries([entry]);
     },
   };

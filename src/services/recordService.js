@@ -1,4 +1,5 @@
 import { createFileKey } from '../../domain/files';
+import { deriveId } from '../../domain/ids';
 import { COLLECTION_BY_OWNER_TYPE } from '../../domain/schemas/attachment';
 import { selectAttachmentsOf } from '../store/booksSelectors';
 
@@ -45,7 +46,8 @@ export const createRecordService = ({
   const createCopyChanges = async (collection, record, sourceAttachments, copyId = createId()) => {
     const added = [];
     for (const source of sourceAttachments) {
-      added.push({ ...source, id: createId(), bytes: await attachments.getBytes(source) });
+      const id = deriveId('copy', copyId, source.fileKey ?? source.id);
+      added.push({ ...source, id, bytes: await attachments.getBytes(source) });
     }
     return createSaveChanges(collection, { ...record, id: copyId }, { added });
   };
@@ -63,8 +65,10 @@ export const createRecordService = ({
     const kept = selectAttachmentsOf(store.getState(), record.id).filter(
       ({ id }) => !removed.some((attachment) => attachment.id === id),
     );
+    // Two devices that move the same record derive the same id, so the server keeps one copy.
+    const copyId = deriveId('move', record.id);
     return [
-      ...(await createCopyChanges(collection, record, [...kept, ...added])),
+      ...(await createCopyChanges(collection, record, [...kept, ...added], copyId)),
       ...createDeleteChanges(collection, [storedRecord]),
     ];
   };

@@ -140,6 +140,18 @@ test('a record whose delete is refused keeps its synced and queued receipts', as
   expect(await listRecords(landlord, 'attachments')).toHaveLength(2);
 });
 
+test('an expense that two devices move to another house is stored once', async () => {
+  const movedExpense = { ...expense, houseId: landlord.books.houses[1].id };
+  phone.setOnline(false);
+  await phone.services.records.saveRecord('expenses', movedExpense);
+  await laptop.services.records.saveRecord('expenses', movedExpense);
+  await laptop.waitUntilSynced();
+  phone.setOnline(true);
+  await phone.waitUntilSynced();
+
+  expect(await listStoredAmounts()).toEqual([100_00]);
+});
+
 test('an entry whose house was deleted moves to another house with its receipt', async () => {
   const draft = buildDraft();
   const otherHouseId = landlord.books.houses[1].id;

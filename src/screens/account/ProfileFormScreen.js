@@ -15,6 +15,7 @@ const ProfileFormScreen = () => {
   const form = useEditorForm({
     schema: profileSchema,
     defaultValues: { taxId: '', ...profile },
+    isStoredRecord: true,
     onSave: account.updateProfile,
   });
 

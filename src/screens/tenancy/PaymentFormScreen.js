@@ -37,6 +37,7 @@ const PaymentFormScreen = ({ route: { params } }) => {
       date: today,
       ...payment,
     },
+    isStoredRecord: Boolean(payment),
     onSave: (fields) => tenancies.savePayment(contract, { ...payment, ...fields, id }),
   });
   const isWriteOff = useWatch({ control: form.control, name: 'kind' }) === 'write_off';

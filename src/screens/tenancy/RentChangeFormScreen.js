@@ -25,6 +25,7 @@ const RentChangeFormScreen = ({ route: { params } }) => {
   const form = useEditorForm({
     schema: createRentChangeSchema(terms),
     defaultValues: { monthlyRent: '', date: '', ...change },
+    isStoredRecord: Boolean(change),
     onSave: (fields) => tenancies.saveChange(contract, { ...fields, id, kind: 'rent' }),
   });
 
