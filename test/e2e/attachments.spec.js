@@ -36,6 +36,7 @@ test('a second browser profile opens every receipt, byte for byte', async ({
   await app.chooseFiles('Files', ['receipt.pdf', 'sideways.jpg'].map(getReceiptPath));
   const photo = await downloadAttachment(app, 'sideways.jpg');
   await saveForm(app);
+  await expect.poll(() => listRecords(landlord, 'attachments')).toHaveLength(2);
 
   const laptop = await openOtherDevice();
   await laptop.signIn(landlord.email);

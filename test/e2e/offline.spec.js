@@ -19,12 +19,15 @@ test('check 10: an expense and its photo added offline survive a restart and syn
   await expect(app.getRow('Maxbo')).toContainText('Not synced');
   await expect(app.getText('Offline · 2 changes waiting')).toBeVisible();
 
+  // Chromium ends the offline emulation just before it closes a page, so the app stops first.
+  await page.goto('about:blank');
   await page.close();
   const reopenedApp = new App(await context.newPage());
   await reopenedApp.setServerReachable(false);
   await reopenedApp.setOffline(false);
   await reopenedApp.page.goto(`/houses/${landlord.houseId}/expenses`);
   await expect(reopenedApp.getRow('Maxbo')).toContainText('Not synced');
+  await expect(reopenedApp.getText('No contact with the server')).toBeVisible();
   expect(await listRecords(landlord, 'expenses')).toEqual([]);
 
   await reopenedApp.setServerReachable(true);

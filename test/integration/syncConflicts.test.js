@@ -1,6 +1,6 @@
 import { buildBooks, buildExpense, buildHouse, createId } from '../support/books.js';
 import { buildDraft, closeDevices, openDevice } from '../support/device.js';
-import { createLandlord, listRecords, waitUntil } from '../support/emulator.js';
+import { createLandlord, listRecords } from '../support/emulator.js';
 
 let landlord;
 let expense;
@@ -40,7 +40,7 @@ describe('a write that is sent again after a lost response', () => {
   const resendAfter = async (laptopChange) => {
     phone.shouldLoseResponse = () => true;
     await saveAmount(phone, 200_00);
-    await waitUntil(() => laptop.books.expenses[0].amount === 200_00);
+    await laptop.pullUntil(() => laptop.books.expenses[0].amount === 200_00);
     await laptopChange();
     await laptop.waitUntilSynced();
     phone.shouldLoseResponse = () => false;
@@ -128,7 +128,7 @@ test('a delete does not remove a record that another device has edited', async (
 
 test('a record whose delete is refused keeps its synced and queued receipts', async () => {
   await saveAmount(phone, 200_00, [buildDraft()]);
-  await waitUntil(
+  await laptop.pullUntil(
     () => laptop.books.attachments.length === 1 && laptop.books.expenses[0].amount === 200_00,
   );
   await createConflict(
@@ -162,7 +162,7 @@ test('an entry whose house was deleted moves to another house with its receipt',
   expect(entry.failureCode).toBe('houseDeleted');
 
   await phone.services.failedEntries.moveEntry(entry, otherHouseId);
-  await waitUntil(() => laptop.books.attachments.length === 1);
+  await laptop.pullUntil(() => laptop.books.attachments.length === 1);
 
   expect(laptop.books.expenses).toMatchObject([{ houseId: otherHouseId, amount: 200_00 }]);
   expect(await laptop.services.attachments.getBytes(laptop.books.attachments[0])).toEqual(
@@ -174,7 +174,7 @@ test('a house that another device deletes takes its records and files off this o
   await saveAmount(phone, 200_00, [buildDraft()]);
   await phone.waitUntilSynced();
   await laptop.services.houses.deleteHouse(landlord.houseId);
-  await waitUntil(() => phone.adapters.deviceFiles.bytesByName.size === 0);
+  await phone.pullUntil(() => phone.adapters.deviceFiles.bytesByName.size === 0);
 
   expect(phone.books).toMatchObject({ houses: [{ name: 'Hytta' }], expenses: [], attachments: [] });
   expect([...phone.adapters.keyValueStore.values.values()].join()).not.toContain(expense.supplier);
@@ -183,7 +183,7 @@ test('a house that another device deletes takes its records and files off this o
 test('an open form whose house another device deletes saves to another house', async () => {
   const houseId = landlord.books.houses[1].id;
   await laptop.services.houses.deleteHouse(landlord.houseId);
-  await waitUntil(() => phone.books.houses.length === 1);
+  await phone.pullUntil(() => phone.books.houses.length === 1);
   await phone.services.records.saveRecord('expenses', { ...expense, houseId });
   await phone.waitUntilSynced();
 

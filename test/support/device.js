@@ -81,6 +81,13 @@ class Device {
     return waitUntil(() => this.syncStatus.pendingCount === 0, { description: 'an empty outbox' });
   }
 
+  /** The emulator can miss a write that races with a new listener, so this pulls instead. */
+  pullUntil(isDone) {
+    return waitUntil(() => this.services.sync.refresh().then(isDone), {
+      description: String(isDone),
+    });
+  }
+
   /** Returns the failed entries, once there is one. */
   async waitForFailedEntries() {
     await waitUntil(() => this.syncStatus.failedEntries.length > 0, {
