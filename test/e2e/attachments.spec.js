@@ -51,6 +51,32 @@ test('a second browser profile opens every receipt, byte for byte', async ({
   await expect(laptop.getByRole('group', 'Page 1 of 1')).toContainText('Kvittering 499,00');
 });
 
+test('a tap on a thumbnail counts although its image loads during the tap', async ({
+  app,
+  signInWithBooks,
+  openOtherDevice,
+}) => {
+  const landlord = await signInWithBooks();
+  await fillExpense(app, { supplier: 'Maxbo', amount: '499' });
+  await app.chooseFiles('Files', [getReceiptPath('sideways.jpg')]);
+  await saveForm(app);
+  await expect.poll(() => listRecords(landlord, 'attachments')).toHaveLength(1);
+  const laptop = await openOtherDevice();
+  await laptop.signIn(landlord.email, `/houses/${landlord.houseId}/expenses`);
+  const heldDownload = new Promise((resolve) =>
+    laptop.page.context().route(/documents:batchGet/, resolve, { times: 1 }),
+  );
+  await laptop.getRow('Maxbo').click();
+
+  await laptop.getButton('Open sideways.jpg').hover();
+  await laptop.page.mouse.down();
+  await (await heldDownload).continue();
+  await expect(laptop.getText('sideways.jpg')).toBeHidden();
+  await laptop.page.mouse.up();
+
+  await expect(laptop.getButton('Share')).toBeVisible();
+});
+
 test.describe('on the expense form', () => {
   test.beforeEach(({ signInWithBooks }) => signInWithBooks(undefined, '/expense'));
 

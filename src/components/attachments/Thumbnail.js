@@ -68,6 +68,8 @@ const Thumbnail = ({ attachment, onOpen, onRemove }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
+    // A press on the placeholder would be lost when the loaded image replaces it.
+    pointerEvents: 'box-only',
     width: SIZE,
     height: SIZE,
     alignItems: 'center',
